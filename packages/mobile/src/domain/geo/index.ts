@@ -1,0 +1,3 @@
+export * from './coordinates';
+export * from './measuredLine';
+export * from './sphere';

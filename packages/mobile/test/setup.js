@@ -1,0 +1,10 @@
+// Metro bundles the sheet's source; its CommonJS build does not load in Jest.
+jest.mock('@gorhom/bottom-sheet', () =>
+  jest.requireActual('@gorhom/bottom-sheet/src')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+require('react-native-reanimated').setUpTests();

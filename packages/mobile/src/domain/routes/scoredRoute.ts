@@ -1,0 +1,22 @@
+import type { CandidateRoute, RoutePlan, RouteScore } from '../apiTypes';
+
+export interface ScoredRoute {
+  candidate: CandidateRoute;
+  score: RouteScore;
+}
+
+export interface ScoredPlan extends Omit<RoutePlan, 'candidates'> {
+  routes: ScoredRoute[];
+  /** False when any route carries the all-unknown fallback score. */
+  isScorerAvailable: boolean;
+}
+
+export function hasSameGeometry(a: CandidateRoute, b: CandidateRoute): boolean {
+  return (
+    a.geometry.length === b.geometry.length &&
+    a.geometry.every(
+      ([lng, lat], index) =>
+        lng === b.geometry[index][0] && lat === b.geometry[index][1]
+    )
+  );
+}

@@ -1,0 +1,82 @@
+"""The inputs of the scorer that do not depend on a vehicle."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, replace
+from typing import Self
+
+import numpy as np
+import shapely
+
+from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.road_graph.graph import RoadGraph
+from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
+from largo.scoring.coverage import Area, Coverage, build_areas
+from largo.scoring.model import ScoringModel
+from largo.scoring.widths import TurningWidths, compute_turning_widths, compute_widths_m
+
+NO_AREA = -1
+
+
+@dataclass(frozen=True, eq=False)
+class ScoringContext:
+    """Immutable and thread-safe. Each array has one element per segment."""
+
+    graph: RoadGraph
+    areas: list[Area]
+    model: ScoringModel
+    model_version: str
+    # An index of areas, or NO_AREA.
+    area_index: IntArray
+    is_known: BoolArray
+    # The width that the score uses, which may be an estimate.
+    width_m: FloatArray
+    turning_widths: TurningWidths
+    report_counts: IntArray
+
+    def with_report_counts(self, report_counts: Mapping[str, int]) -> Self:
+        """Return a copy with report_counts, keyed by segment id, in place of the current ones."""
+        return replace(self, report_counts=_index_report_counts(self.graph, report_counts))
+
+
+def build_scoring_context(
+    graph: RoadGraph,
+    coverage: Coverage,
+    model: ScoringModel,
+    report_counts: Mapping[str, int],
+    model_version: str,
+) -> ScoringContext:
+    areas = build_areas(coverage)
+    area_index = _assign_areas(graph, areas)
+    return ScoringContext(
+        graph=graph,
+        areas=areas,
+        model=model,
+        model_version=model_version,
+        area_index=area_index,
+        is_known=(area_index != NO_AREA) & graph.segments.has_width_evidence,
+        width_m=compute_widths_m(graph.segments),
+        turning_widths=compute_turning_widths(graph.segments, model.corner_allowance_m),
+        report_counts=_index_report_counts(graph, report_counts),
+    )
+
+
+def _assign_areas(graph: RoadGraph, areas: list[Area]) -> IntArray:
+    """Return the area that holds the middle of each segment. The smallest of several wins."""
+    vertices, offsets = graph.network.vertices, graph.network.vertex_offsets
+    middles = (vertices[offsets[:-1]] + vertices[offsets[1:] - 1]) / (2 * MICRODEGREES_PER_DEGREE)
+    lngs, lats = np.ascontiguousarray(middles.T)
+    area_index = np.full(graph.segment_count, NO_AREA, dtype=np.int16)
+    for index, area in sorted(enumerate(areas), key=lambda item: -item[1].shape.area):
+        west, south, east, north = area.shape.bounds
+        in_box = np.flatnonzero((lngs >= west) & (lngs <= east) & (lats >= south) & (lats <= north))
+        area_index[in_box[shapely.contains_xy(area.shape, lngs[in_box], lats[in_box])]] = index
+    return area_index
+
+
+def _index_report_counts(graph: RoadGraph, counts_by_id: Mapping[str, int]) -> IntArray:
+    counts = np.zeros(graph.segment_count, dtype=np.uint16)
+    for segment_id, count in counts_by_id.items():
+        segment = graph.find_segment(segment_id)
+        if segment is not None:
+            counts[segment] = min(count, np.iinfo(np.uint16).max)
+    return counts

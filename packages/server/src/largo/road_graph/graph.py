@@ -5,7 +5,7 @@ import re
 import numpy as np
 
 from largo.arrays import BoolArray, FloatArray, IntArray
-from largo.road_graph.network import RoadNetwork
+from largo.road_graph.network import RoadNetwork, Segments
 from largo.road_graph.projection import (
     MetricProjection,
     compute_bearing_changes_deg,
@@ -51,6 +51,8 @@ class RoadGraph:
         self.outgoing_offsets = compute_offsets(self.edge_start_junction, self.junction_count)
         self.outgoing_edges = np.argsort(self.edge_start_junction, kind="stable").astype(np.int32)
 
+        # Equal for segments that share a name or, without one, a way.
+        self.street_ids = _compute_street_ids(segments)
         self._segments_by_way = np.argsort(segments.way_id, kind="stable")
 
     def get_outgoing_edges(self, junction: int) -> IntArray:
@@ -91,6 +93,15 @@ class RoadGraph:
             & (self.segments.part_number[on_way] == part_number)
         ]
         return int(matches[0]) if len(matches) else None
+
+
+def _compute_street_ids(segments: Segments) -> IntArray:
+    street_ids: dict[str | int, int] = {}
+    rows = zip(segments.street_name.tolist(), segments.way_id.tolist(), strict=True)
+    return np.array(
+        [street_ids.setdefault(name or way_id, len(street_ids)) for name, way_id in rows],
+        dtype=np.int32,
+    )
 
 
 def _compute_outward_bearings_deg(points: FloatArray, vertex_offsets: IntArray) -> FloatArray:

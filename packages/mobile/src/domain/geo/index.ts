@@ -1,3 +1,4 @@
 export * from './coordinates';
+export * from './lineProjection';
 export * from './measuredLine';
 export * from './sphere';

@@ -1,5 +1,6 @@
 import type { LngLat } from '../apiTypes';
-import { getBearingDeg, getDistanceM, getOffsetM } from './sphere';
+import { clamp } from '../clamp';
+import { getBearingDeg, getDistanceM } from './sphere';
 
 /** A line of two or more points. Edge `i` joins points `i` and `i + 1`. */
 export interface MeasuredLine {
@@ -7,15 +8,6 @@ export interface MeasuredLine {
   /** The distance along the line of each point. */
   distancesM: number[];
   lengthM: number;
-}
-
-export interface LineProjection {
-  point: LngLat;
-  edgeIndex: number;
-  /** From the start of the line to `point`. */
-  alongM: number;
-  /** From the projected position to `point`. */
-  lateralM: number;
 }
 
 export function measureLine(points: LngLat[]): MeasuredLine {
@@ -45,12 +37,19 @@ export function findEdgeIndex(line: MeasuredLine, alongM: number): number {
 
 /** `alongM` is clamped to the line. */
 export function getPointAt(line: MeasuredLine, alongM: number): LngLat {
-  const edgeIndex = findEdgeIndex(line, alongM);
-  const fraction = getFraction(
-    alongM - line.distancesM[edgeIndex],
-    getEdgeLengthM(line, edgeIndex)
-  );
-  return interpolateEdge(line, edgeIndex, fraction);
+  const { points, distancesM } = line;
+  const index = findEdgeIndex(line, alongM);
+  const edgeLengthM = distancesM[index + 1] - distancesM[index];
+  const fraction =
+    edgeLengthM === 0
+      ? 0
+      : clamp((alongM - distancesM[index]) / edgeLengthM, 0, 1);
+  const [startLng, startLat] = points[index];
+  const [endLng, endLat] = points[index + 1];
+  return [
+    startLng + fraction * (endLng - startLng),
+    startLat + fraction * (endLat - startLat),
+  ];
 }
 
 export function getBearingAt(line: MeasuredLine, alongM: number): number {
@@ -69,62 +68,4 @@ export function sliceLine(
     findEdgeIndex(line, toM) + 1
   );
   return [getPointAt(line, fromM), ...innerPoints, getPointAt(line, toM)];
-}
-
-/** The point nearest to `position` on the edges that touch [fromM, toM]. */
-export function projectOntoLine(
-  line: MeasuredLine,
-  position: LngLat,
-  fromM = 0,
-  toM = line.lengthM
-): LineProjection {
-  const firstIndex = findEdgeIndex(line, fromM);
-  const lastIndex = findEdgeIndex(line, toM);
-  let nearest = projectOntoEdge(line, firstIndex, position);
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    const projection = projectOntoEdge(line, index, position);
-    if (projection.lateralM < nearest.lateralM) {
-      nearest = projection;
-    }
-  }
-  return nearest;
-}
-
-function projectOntoEdge(
-  line: MeasuredLine,
-  edgeIndex: number,
-  position: LngLat
-): LineProjection {
-  const start = line.points[edgeIndex];
-  const [edgeEastM, edgeNorthM] = getOffsetM(start, line.points[edgeIndex + 1]);
-  const [eastM, northM] = getOffsetM(start, position);
-  const fraction = getFraction(
-    eastM * edgeEastM + northM * edgeNorthM,
-    edgeEastM ** 2 + edgeNorthM ** 2
-  );
-  const point = interpolateEdge(line, edgeIndex, fraction);
-  const alongM =
-    line.distancesM[edgeIndex] + fraction * getEdgeLengthM(line, edgeIndex);
-  return { point, edgeIndex, alongM, lateralM: getDistanceM(position, point) };
-}
-
-function getEdgeLengthM(line: MeasuredLine, edgeIndex: number): number {
-  return line.distancesM[edgeIndex + 1] - line.distancesM[edgeIndex];
-}
-
-function getFraction(part: number, whole: number): number {
-  return whole === 0 ? 0 : Math.min(1, Math.max(0, part / whole));
-}
-
-function interpolateEdge(
-  line: MeasuredLine,
-  edgeIndex: number,
-  fraction: number
-): LngLat {
-  const [startLng, startLat] = line.points[edgeIndex];
-  const [endLng, endLat] = line.points[edgeIndex + 1];
-  return [
-    startLng + fraction * (endLng - startLng),
-    startLat + fraction * (endLat - startLat),
-  ];
 }

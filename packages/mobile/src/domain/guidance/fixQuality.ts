@@ -1,0 +1,34 @@
+import type { LocationFix } from '../locationFix';
+
+/** A longer interval between usable fixes is a loss of signal. */
+export const SIGNAL_TIMEOUT_MS = 10_000;
+
+const MAX_ACCURACY_M = 50;
+/** Roads are mapped to about this accuracy, however good the fix is. */
+const MAP_ACCURACY_M = 8;
+const STATIONARY_SPEED_MPS = 1;
+const MIN_HEADING_SPEED_MPS = 1.5;
+
+export function isUsableFix(
+  fix: LocationFix,
+  previousFix: LocationFix | null
+): boolean {
+  const isNewer = !previousFix || fix.timestampMs > previousFix.timestampMs;
+  return isNewer && fix.accuracyM <= MAX_ACCURACY_M;
+}
+
+/** The expected distance between a fix and the line of the road it is on. */
+export function getPositionErrorM(fix: LocationFix): number {
+  return Math.max(fix.accuracyM, MAP_ACCURACY_M);
+}
+
+export function isStationary({ speedMps }: LocationFix): boolean {
+  return speedMps !== null && speedMps < STATIONARY_SPEED_MPS;
+}
+
+/** GPS derives the heading from movement, so it is noise at a standstill. */
+export function getReliableHeadingDeg(fix: LocationFix): number | null {
+  const isTooSlow =
+    fix.speedMps !== null && fix.speedMps < MIN_HEADING_SPEED_MPS;
+  return isTooSlow ? null : fix.headingDeg;
+}

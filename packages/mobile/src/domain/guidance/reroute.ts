@@ -1,0 +1,40 @@
+import type { AvoidableRoad } from './avoidableRoads';
+import type { GuidanceState } from './guidanceState';
+import { getAlongM } from './tracking';
+
+const MIN_REROUTE_INTERVAL_MS = 10_000;
+
+export type RerouteFailure = 'unreachable' | 'noRoute';
+
+/** A need for a new route, from the first request until it is met or lapses. */
+export interface Reroute {
+  /** The road that the driver refused. Null when the driver left the route. */
+  avoidedRoad: AvoidableRoad | null;
+  isPending: boolean;
+  /** The outcome of the last request. It stays set during a retry. */
+  failure: RerouteFailure | null;
+}
+
+/** False once the driver is back on the route, and past any refused road. */
+export function needsNewRoute(
+  { tracking, hasArrived }: GuidanceState,
+  reroute: Reroute | null
+): boolean {
+  const isAvoidedRoadAhead =
+    !!reroute?.avoidedRoad && getAlongM(tracking) < reroute.avoidedRoad.toM;
+  return !hasArrived && (tracking.status === 'offRoute' || isAvoidedRoadAhead);
+}
+
+/** `lastRequestMs` is on the clock of the fixes. */
+export function shouldRequestRoute(
+  guidance: GuidanceState,
+  reroute: Reroute | null,
+  lastRequestMs: number
+): boolean {
+  return (
+    guidance.fix !== null &&
+    guidance.fix.timestampMs - lastRequestMs >= MIN_REROUTE_INTERVAL_MS &&
+    !reroute?.isPending &&
+    needsNewRoute(guidance, reroute)
+  );
+}

@@ -1,0 +1,52 @@
+import { findProjections, toLngLat, type MeasuredLine } from '../geo';
+import type { LocationFix } from '../locationFix';
+import { OFF_ROUTE_DISTANCE_M } from './deviation';
+import { getPositionErrorM } from './fixQuality';
+import { isOppositeHeading, selectBestMatch } from './routeMatching';
+
+/** Tighter than the off-route distance, which a parallel street can meet. */
+export const ENTRY_DISTANCE_M = 20;
+const ENTRY_ALONG_ERROR_M = 50;
+/** In multiples of the fix's accuracy. */
+const NEARER_EDGE_FACTOR = 2;
+
+interface EntryOptions {
+  expectedAlongM: number;
+  headingDeg: number | null;
+  maxDistanceM: number;
+}
+
+/**
+ * Finds where a vehicle that is not being tracked is on the line, as a
+ * distance along it. Returns null if it is not on the line in its direction.
+ */
+export function findRouteEntryM(
+  line: MeasuredLine,
+  fix: LocationFix,
+  { expectedAlongM, headingDeg, maxDistanceM }: EntryOptions
+): number | null {
+  const radiusM = Math.max(maxDistanceM, OFF_ROUTE_DISTANCE_M);
+  const range = { fromM: 0, toM: line.lengthM };
+  const projections = findProjections(line, toLngLat(fix), radiusM, range);
+  const match = selectBestMatch(
+    line,
+    projections.filter(
+      projection => !isOppositeHeading(line, projection, headingDeg)
+    ),
+    {
+      expectedAlongM,
+      alongErrorM: ENTRY_ALONG_ERROR_M,
+      positionErrorM: getPositionErrorM(fix),
+      headingDeg,
+    }
+  );
+  if (!match || match.lateralM > maxDistanceM) {
+    return null;
+  }
+  // Driving one leg of a switchback backwards has the heading of the next.
+  const hasNearerEdge = projections.some(
+    ({ lateralM }) =>
+      match.lateralM - lateralM > NEARER_EDGE_FACTOR * fix.accuracyM
+  );
+  return hasNearerEdge ? null : match.alongM;
+}

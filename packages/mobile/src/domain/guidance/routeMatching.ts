@@ -1,0 +1,67 @@
+import {
+  getAngleBetweenDeg,
+  getBearingDeg,
+  type LineProjection,
+  type MeasuredLine,
+} from '../geo';
+
+const OPPOSITE_HEADING_DEG = 110;
+const HEADING_ERROR_DEG = 30;
+const DISTANCE_COST_WEIGHT = 2;
+
+/** What is known about the vehicle apart from its distance to each edge. */
+export interface MatchCriteria {
+  expectedAlongM: number;
+  alongErrorM: number;
+  positionErrorM: number;
+  headingDeg: number | null;
+}
+
+export function isOppositeHeading(
+  line: MeasuredLine,
+  projection: LineProjection,
+  headingDeg: number | null
+): boolean {
+  const differenceDeg = getHeadingDifferenceDeg(line, projection, headingDeg);
+  return differenceDeg > OPPOSITE_HEADING_DEG;
+}
+
+/** The most likely projection, which on a switchback may not be the nearest. */
+export function selectBestMatch(
+  line: MeasuredLine,
+  projections: LineProjection[],
+  criteria: MatchCriteria
+): LineProjection | null {
+  const costs = projections.map(projection =>
+    getMatchCost(line, projection, criteria)
+  );
+  return projections[costs.indexOf(Math.min(...costs))] ?? null;
+}
+
+function getMatchCost(
+  line: MeasuredLine,
+  projection: LineProjection,
+  { expectedAlongM, alongErrorM, positionErrorM, headingDeg }: MatchCriteria
+): number {
+  const lateralResidual = projection.lateralM / positionErrorM;
+  const headingResidual =
+    getHeadingDifferenceDeg(line, projection, headingDeg) / HEADING_ERROR_DEG;
+  const alongResidual =
+    (projection.alongM - expectedAlongM) /
+    Math.hypot(alongErrorM, positionErrorM);
+  // The logarithm lets position and heading overrule a wrong expectation.
+  const alongCost = DISTANCE_COST_WEIGHT * Math.log1p(alongResidual ** 2);
+  return lateralResidual ** 2 + headingResidual ** 2 + alongCost;
+}
+
+function getHeadingDifferenceDeg(
+  { points }: MeasuredLine,
+  { edgeIndex }: LineProjection,
+  headingDeg: number | null
+): number {
+  if (headingDeg === null) {
+    return 0;
+  }
+  const bearingDeg = getBearingDeg(points[edgeIndex], points[edgeIndex + 1]);
+  return getAngleBetweenDeg(bearingDeg, headingDeg);
+}

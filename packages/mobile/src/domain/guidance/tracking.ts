@@ -1,0 +1,136 @@
+import type { LngLat } from '../apiTypes';
+import { getDistanceM, toLngLat } from '../geo';
+import type { LocationFix } from '../locationFix';
+import {
+  extendDeviation,
+  getToleranceM,
+  isDeviationConfirmed,
+  type Deviation,
+} from './deviation';
+import type { GuidanceRoute } from './guidanceRoute';
+import { getPlannedSpeedMps } from './maneuvers';
+import { advanceProgress, startProgress, type Progress } from './progress';
+import { ENTRY_DISTANCE_M, findRouteEntryM } from './routeEntry';
+
+/** How far the vehicle may move, as in a car park, before it must join. */
+const DEPARTURE_RADIUS_M = 100;
+
+interface JoiningTracking {
+  status: 'joining';
+  /** The position of the first fix. */
+  startPoint: LngLat | null;
+  deviation: Deviation | null;
+}
+
+interface OnRouteTracking {
+  status: 'onRoute';
+  progress: Progress;
+  deviation: Deviation | null;
+}
+
+interface OffRouteTracking {
+  status: 'offRoute';
+  /** Where the vehicle left the route. */
+  exitM: number;
+}
+
+/** The vehicle's relation to the route. */
+export type Tracking = JoiningTracking | OnRouteTracking | OffRouteTracking;
+
+export interface TrackingInput {
+  route: GuidanceRoute;
+  fix: LocationFix;
+  courseDeg: number | null;
+}
+
+export const INITIAL_TRACKING: Tracking = {
+  status: 'joining',
+  startPoint: null,
+  deviation: null,
+};
+
+export function updateTracking(
+  tracking: Tracking,
+  input: TrackingInput
+): Tracking {
+  switch (tracking.status) {
+    case 'joining':
+      return updateJoining(tracking, input);
+    case 'onRoute':
+      return updateOnRoute(tracking, input);
+    case 'offRoute':
+      return enterRoute(input, tracking.exitM, ENTRY_DISTANCE_M) ?? tracking;
+  }
+}
+
+/** The last known distance along the route. */
+export function getAlongM(tracking: Tracking): number {
+  switch (tracking.status) {
+    case 'joining':
+      return 0;
+    case 'onRoute':
+      return tracking.progress.alongM;
+    case 'offRoute':
+      return tracking.exitM;
+  }
+}
+
+function updateJoining(
+  tracking: JoiningTracking,
+  input: TrackingInput
+): Tracking {
+  const { route, fix } = input;
+  const startPoint = tracking.startPoint ?? toLngLat(fix);
+  if (getDistanceM(startPoint, toLngLat(fix)) <= DEPARTURE_RADIUS_M) {
+    const entered = enterRoute(input, 0, ENTRY_DISTANCE_M);
+    return entered ?? { status: 'joining', startPoint, deviation: null };
+  }
+  const entered = enterRoute(input, 0, getToleranceM(route, 0, fix));
+  return entered ?? recordDeviation(tracking, fix);
+}
+
+function updateOnRoute(
+  tracking: OnRouteTracking,
+  input: TrackingInput
+): Tracking {
+  const { route, fix } = input;
+  const { alongM } = tracking.progress;
+  const progress = advanceProgress(route.line, tracking.progress, fix, {
+    toleranceM: getToleranceM(route, alongM, fix),
+    plannedSpeedMps: getPlannedSpeedMps(route, alongM),
+  });
+  if (progress) {
+    return { status: 'onRoute', progress, deviation: null };
+  }
+  const deviated = recordDeviation(tracking, fix);
+  if (deviated.status !== 'offRoute') {
+    return deviated;
+  }
+  // A shortcut to a later part of the route needs no new route.
+  const entered = enterRoute(input, alongM, ENTRY_DISTANCE_M);
+  return entered && entered.progress.alongM > alongM ? entered : deviated;
+}
+
+function recordDeviation(
+  tracking: JoiningTracking | OnRouteTracking,
+  fix: LocationFix
+): Tracking {
+  const deviation = extendDeviation(tracking.deviation, fix);
+  return isDeviationConfirmed(deviation)
+    ? { status: 'offRoute', exitM: getAlongM(tracking) }
+    : { ...tracking, deviation };
+}
+
+function enterRoute(
+  { route, fix, courseDeg }: TrackingInput,
+  expectedAlongM: number,
+  maxDistanceM: number
+): OnRouteTracking | null {
+  const options = { expectedAlongM, headingDeg: courseDeg, maxDistanceM };
+  const entryM = findRouteEntryM(route.line, fix, options);
+  if (entryM === null) {
+    return null;
+  }
+  const progress = startProgress(entryM, fix);
+  return { status: 'onRoute', progress, deviation: null };
+}

@@ -1,0 +1,53 @@
+import { useCallback, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConnectivityProvider } from '../context/ConnectivityContext';
+import { CoverageProvider } from '../context/CoverageContext';
+import { LocaleProvider } from '../context/LocaleContext';
+import { StorageProvider } from '../context/StorageContext';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FailureScreen } from './FailureScreen';
+import { showToast, ToastHost } from './ui/toast';
+
+/** The state that every screen relies on. Needs the services and safe areas. */
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <LocaleProvider>
+      <View style={styles.root}>
+        <ConnectivityProvider>
+          <AppStorageProvider>
+            <ErrorBoundary>
+              <CoverageProvider>{children}</CoverageProvider>
+            </ErrorBoundary>
+          </AppStorageProvider>
+        </ConnectivityProvider>
+        <ToastHost />
+      </View>
+    </LocaleProvider>
+  );
+}
+
+function AppStorageProvider({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const showSaveError = useCallback(
+    () => showToast(t('saveFailed'), 'error'),
+    [t]
+  );
+  return (
+    <StorageProvider
+      onSaveError={showSaveError}
+      renderOpenError={retry => (
+        <FailureScreen kind="storageError" onRetry={retry} />
+      )}
+    >
+      {children}
+    </StorageProvider>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './themes';
+import { useTheme } from './useTheme';
+
+/** Builds one style sheet per theme and returns a hook that selects one. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
+  buildStyles: (
+    theme: Theme
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>
+): () => Styles {
+  const lightStyles = StyleSheet.create<Styles>(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create<Styles>(buildStyles(darkTheme));
+
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

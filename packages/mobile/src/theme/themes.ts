@@ -5,7 +5,10 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   mapColors: MapColors;
-  shadows: Record<'floating' | 'sheet' | 'dialog', { boxShadow: string }>;
+  shadows: Record<
+    'marker' | 'floating' | 'sheet' | 'dialog',
+    { boxShadow: string }
+  >;
 }
 
 export const lightTheme: Theme = {
@@ -13,6 +16,7 @@ export const lightTheme: Theme = {
   colors: lightColors,
   mapColors: lightMapColors,
   shadows: {
+    marker: { boxShadow: '0 2px 6px rgba(10, 20, 40, 0.25)' },
     floating: { boxShadow: '0 3px 12px rgba(10, 20, 40, 0.18)' },
     sheet: { boxShadow: '0 -4px 20px rgba(10, 20, 40, 0.14)' },
     dialog: { boxShadow: '0 16px 48px rgba(0, 0, 0, 0.28)' },
@@ -27,6 +31,7 @@ export const darkTheme: Theme = {
   colors: darkColors,
   mapColors: darkMapColors,
   shadows: {
+    marker: { boxShadow: `0 2px 6px ${DARK_SHADOW}` },
     floating: { boxShadow: `0 3px 12px ${DARK_SHADOW}` },
     sheet: { boxShadow: `0 -4px 20px ${DARK_SHADOW}` },
     dialog: { boxShadow: `0 16px 48px ${DARK_SHADOW}` },

@@ -1,4 +1,9 @@
-import type { CandidateRoute, RoutePlan, RouteScore } from '../apiTypes';
+import type {
+  AppliedLimit,
+  CandidateRoute,
+  RoutePlan,
+  RouteScore,
+} from '../apiTypes';
 
 export interface ScoredRoute {
   candidate: CandidateRoute;
@@ -19,4 +24,9 @@ export function hasSameGeometry(a: CandidateRoute, b: CandidateRoute): boolean {
         lng === b.geometry[index][0] && lat === b.geometry[index][1]
     )
   );
+}
+
+/** The limit that excludes the route, or null if the scorer named none. */
+export function findExceededLimit(score: RouteScore): AppliedLimit | null {
+  return score.limits.find(({ status }) => status === 'exceeded') ?? null;
 }

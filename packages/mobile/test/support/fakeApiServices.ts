@@ -18,18 +18,21 @@ import {
 import { createEmitter } from './emitter';
 
 type Endpoint = (...args: never[]) => Promise<unknown>;
+type Reply<Method extends Endpoint> = Awaited<ReturnType<Method>>;
 
 /** Each method is a Jest mock. Until overridden, it rejects while offline. */
 export function createFakeApiServices(isOnline: () => boolean) {
   function mockEndpoint<Method extends Endpoint>(
-    buildReply: (...args: Parameters<Method>) => Awaited<ReturnType<Method>>
+    buildReply: (...args: Parameters<Method>) => Reply<Method>
   ) {
-    return jest.fn(async (...args: Parameters<Method>) => {
-      if (!isOnline()) {
-        throw new ApiError('network');
+    return jest.fn(
+      async (...args: Parameters<Method>): Promise<Reply<Method>> => {
+        if (!isOnline()) {
+          throw new ApiError('network');
+        }
+        return buildReply(...args);
       }
-      return buildReply(...args);
-    });
+    );
   }
 
   const modelVersions = createEmitter<string>();

@@ -3,6 +3,7 @@ import type { Services } from '../src/services/services';
 import { PreviewMap } from './map/PreviewMap';
 import { getSettings } from './previewSettings';
 import type { DriveSimulator } from './simulator/driveSimulator';
+import { observeItinerary } from './simulator/observeItinerary';
 import { localStorageStore } from './standIns/localStorageStore';
 import { addPermissionSwitch } from './standIns/locationPermission';
 import { createPreviewClient, previewConnectivity } from './standIns/network';
@@ -18,7 +19,7 @@ export function createPreviewServices(simulator: DriveSimulator): Services {
       stop: () => Promise.resolve(),
     },
     connectivity: previewConnectivity,
-    keyValueStore: localStorageStore,
+    keyValueStore: observeItinerary(localStorageStore, simulator),
     locale: getSettings().locale,
   };
 }

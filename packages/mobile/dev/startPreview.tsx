@@ -8,7 +8,7 @@ import { DeveloperPanel } from './panel/DeveloperPanel';
 import { renderPanel } from './panel/renderPanel';
 import { createPreviewServices } from './previewServices';
 import { getSettings } from './previewSettings';
-import { createDriveSimulator } from './simulator/driveSimulator';
+import { DriveSimulator } from './simulator/driveSimulator';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, {
@@ -18,7 +18,7 @@ Object.assign(TextInput.State, {
 export async function startPreview(root: Root): Promise<void> {
   root.render(<p className="startup-message">Waiting for the API to start…</p>);
   const suggestions = await waitForSuggestions();
-  const simulator = createDriveSimulator(
+  const simulator = new DriveSimulator(
     getSettings().start ?? suggestions.start
   );
 

@@ -9,12 +9,16 @@ const MAP_ACCURACY_M = 8;
 const STATIONARY_SPEED_MPS = 1;
 const MIN_HEADING_SPEED_MPS = 1.5;
 
+export function isAccurateFix(fix: LocationFix): boolean {
+  return fix.accuracyM <= MAX_ACCURACY_M;
+}
+
 export function isUsableFix(
   fix: LocationFix,
   previousFix: LocationFix | null
 ): boolean {
   const isNewer = !previousFix || fix.timestampMs > previousFix.timestampMs;
-  return isNewer && fix.accuracyM <= MAX_ACCURACY_M;
+  return isNewer && isAccurateFix(fix);
 }
 
 /** The expected distance between a fix and the line of the road it is on. */

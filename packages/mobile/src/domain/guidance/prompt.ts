@@ -10,5 +10,6 @@ export type Prompt =
   | { kind: 'joinRoute'; distanceM: number }
   | { kind: 'turnAround' }
   | { kind: 'rerouting' }
+  | { kind: 'longerWalk'; distanceM: number }
   | { kind: 'rerouteFailed'; failure: RerouteFailure }
   | { kind: 'arrival' };

@@ -1,8 +1,11 @@
 import type { AvoidableRoad } from './avoidableRoads';
 import type { GuidanceState } from './guidanceState';
+import { getWalk, type Itinerary } from './itinerary';
+import type { Prompt } from './prompt';
 import { getAlongM } from './tracking';
 
 const MIN_REROUTE_INTERVAL_MS = 10_000;
+const MIN_ANNOUNCED_WALK_INCREASE_M = 50;
 
 export type RerouteFailure = 'unreachable' | 'noRoute';
 
@@ -37,4 +40,18 @@ export function shouldRequestRoute(
     !reroute?.isPending &&
     needsNewRoute(guidance, reroute)
   );
+}
+
+/** Drops the old route's directions, which may lead into a refused road. */
+export function filterPromptsDuringReroute(prompts: Prompt[]): Prompt[] {
+  return prompts.filter(({ kind }) => kind === 'hazard');
+}
+
+/** Tells the driver if a new route ends further from the destination. */
+export function getWalkPrompts(previous: Itinerary, next: Itinerary): Prompt[] {
+  const previousM = getWalk(previous)?.walkDistanceM ?? 0;
+  const distanceM = getWalk(next)?.walkDistanceM ?? 0;
+  return distanceM - previousM >= MIN_ANNOUNCED_WALK_INCREASE_M
+    ? [{ kind: 'longerWalk', distanceM }]
+    : [];
 }

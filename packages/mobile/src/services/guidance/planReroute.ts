@@ -1,0 +1,20 @@
+import type { ItineraryRoute } from '../../domain/guidance/itinerary';
+import type { RerouteFailure } from '../../domain/guidance/reroute';
+import { selectComfortRoute } from '../../domain/routes/routeSelection';
+import { planScoredRoutes } from '../routePlanning';
+import type { ApiServices, RouteQuery } from '../services';
+
+/** Plans, scores and selects by the Comfort rule. Never rejects. */
+export async function planReroute(
+  services: ApiServices,
+  query: RouteQuery
+): Promise<ItineraryRoute | RerouteFailure> {
+  const plan = await planScoredRoutes(services, query).catch(() => null);
+  if (!plan) {
+    return 'unreachable';
+  }
+  const route = selectComfortRoute(plan.routes, query.preferences.maxExtraMin);
+  return route
+    ? { route, arrivalPoint: plan.arrivalPoint, vehicle: query.vehicle }
+    : 'noRoute';
+}

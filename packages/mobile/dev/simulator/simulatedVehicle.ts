@@ -76,3 +76,17 @@ export function buildExactFix(
     timestampMs,
   };
 }
+
+function getTargetSpeedMps(
+  route: GuidanceRoute,
+  { alongM, speedMps }: VehicleState
+): number {
+  const plannedMps = getPlannedSpeedMps(route, alongM);
+  const turnDeg = getAngleBetweenDeg(
+    getBearingAt(route.line, alongM),
+    getBearingAt(route.line, alongM + LOOK_AHEAD_S * speedMps)
+  );
+  return turnDeg > CORNER_ANGLE_DEG
+    ? Math.min(plannedMps, CORNER_SPEED_MPS)
+    : plannedMps;
+}

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from './playwright.config';
+
+const {
+  SCREENSHOT_LOCALE: locale = 'en-GB',
+  SCREENSHOT_VIEWPORT: viewportSize = '390x844',
+} = process.env;
+
+const [width, height] = viewportSize.split('x').map(Number);
+if (!(width > 0 && height > 0)) {
+  throw new Error(
+    `SCREENSHOT_VIEWPORT must be WIDTHxHEIGHT, got ${viewportSize}`
+  );
+}
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: 'scenes/*.scenes.ts',
+  use: {
+    ...baseConfig.use,
+    locale,
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    // Every capture then shows the end state of its animations.
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: (['light', 'dark'] as const).map(colorScheme => ({
+    name: colorScheme,
+    use: { colorScheme },
+  })),
+});

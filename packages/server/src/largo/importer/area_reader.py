@@ -43,7 +43,7 @@ class AreaReader:
         if is_footprint({key: tags[key] for key in _FOOTPRINT_KEYS if key in tags}):
             self._add_footprint_outline(way)
         if "boundary" in tags or tags.get("amenity") == "parking":
-            self._add_zone_or_car_park(dict(tags), [_read_line(way)])
+            self._add_zone_or_car_park(dict(tags), [read_line(way)])
 
     def add_relation(self, tags: Tags, relation: osm.Relation) -> None:
         is_area = tags.get("type") in {"multipolygon", "boundary"}
@@ -56,11 +56,11 @@ class AreaReader:
         member_ids = {way_id for _, way_ids in self._relations for way_id in way_ids}
         if not member_ids:
             return
-        lines_by_id = {way.id: _read_line(way) for way in source.iterate_ways_by_id(member_ids)}
+        lines_by_id = {way.id: read_line(way) for way in source.iterate_ways_by_id(member_ids)}
         for tags, way_ids in self._relations:
             lines = [lines_by_id[way_id] for way_id in way_ids if way_id in lines_by_id]
             if is_footprint(tags):
-                self._extract.footprints.extend(shapely.get_parts(_assemble_area(lines)))
+                self._extract.footprints.extend(shapely.get_parts(assemble_area(lines)))
             self._add_zone_or_car_park(tags, lines)
 
     def _add_footprint_outline(self, way: osm.Way) -> None:
@@ -88,7 +88,7 @@ class AreaReader:
             # The edge of an extract may cut the outline. Closing it keeps the zone's known part.
             chains = [chain.coords for chain in shapely.get_parts(outline)]
             rings = [shapely.LineString([*chain, chain[0]]) for chain in chains]
-            self._extract.zones.append(Zone(_assemble_area(rings), parse_zone_rule(tags)))
+            self._extract.zones.append(Zone(assemble_area(rings), parse_zone_rule(tags)))
         self._add_car_park(tags, outline.centroid)
 
     def _add_car_park(self, tags: Tags, centre: shapely.Point) -> None:
@@ -98,11 +98,11 @@ class AreaReader:
             self._extract.car_parks.append(car_park)
 
 
-def _read_line(way: osm.Way) -> shapely.LineString:
+def read_line(way: osm.Way) -> shapely.LineString:
     coordinates = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
     return shapely.LineString(coordinates if len(coordinates) > 1 else [])
 
 
-def _assemble_area(lines: list[shapely.LineString]) -> BaseGeometry:
+def assemble_area(lines: list[shapely.LineString]) -> BaseGeometry:
     """Return the area that lines enclose. A ring inside another is a hole, whatever its role."""
     return shapely.build_area(shapely.union_all(lines))

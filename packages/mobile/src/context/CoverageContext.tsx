@@ -23,6 +23,7 @@ interface CoverageValue {
   status: CoverageState['status'];
   areas: CoverageArea[];
   modelVersion: string | null;
+  datasetDate: string | null;
   isSample: boolean;
   refresh: () => void;
 }
@@ -73,6 +74,7 @@ export function CoverageProvider({
       status: status === 'loading' && !isOnline ? 'failed' : status,
       areas: coverage?.areas ?? NO_AREAS,
       modelVersion: coverage?.modelVersion ?? null,
+      datasetDate: coverage?.datasetDate ?? null,
       isSample: coverage?.isSample ?? false,
       refresh,
     }),

@@ -1,6 +1,13 @@
 import type { Dispatch } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
-import type { Vehicle } from '../domain/vehicles/vehicle';
+import type { VehiclePreset } from '../domain/vehicles/presets';
+import type {
+  Vehicle,
+  VehicleDetails,
+  VehicleSource,
+} from '../domain/vehicles/vehicle';
 import {
   reduceVehicles,
   type VehiclesAction,
@@ -12,11 +19,33 @@ interface VehiclesState {
   vehicles: Vehicle[];
   /** Null until the first vehicle is saved. */
   activeVehicle: Vehicle | null;
+  addVehicle: (details: VehicleDetails, source: VehicleSource) => void;
+  addPreset: (preset: VehiclePreset) => void;
   dispatch: Dispatch<VehiclesAction>;
 }
 
 export function useVehicles(): VehiclesState {
+  const { t } = useTranslation('vehicles');
   const [vehicles, dispatch] = useStoredReducer(vehiclesRecord, reduceVehicles);
   const activeVehicle = vehicles.find(vehicle => vehicle.isActive) ?? null;
-  return { vehicles, activeVehicle, dispatch };
+
+  function addVehicle(details: VehicleDetails, source: VehicleSource): void {
+    const createdAt = new Date().toISOString();
+    dispatch({
+      type: 'added',
+      vehicle: {
+        ...details,
+        id: createUuid(),
+        source,
+        isActive: true,
+        createdAt,
+      },
+    });
+  }
+
+  function addPreset({ id, dimensions, source }: VehiclePreset): void {
+    addVehicle({ ...dimensions, name: t(`preset.${id}`) }, source);
+  }
+
+  return { vehicles, activeVehicle, addVehicle, addPreset, dispatch };
 }

@@ -3,6 +3,8 @@ import { getLanguage } from './language';
 export interface Formatters {
   /** Uses exactly `decimals` decimals or, without it, at most two. */
   formatNumber: (value: number, decimals?: number) => string;
+  /** Keeps every decimal, for a value that will be parsed again. */
+  formatExactNumber: (value: number) => string;
   /** "640 m", "4.1 km", "128 km". */
   formatDistance: (distanceM: number) => string;
   /** "13 min", "1 h 5 min". A positive duration is at least "1 min". */
@@ -74,6 +76,7 @@ export function createFormatters(deviceLocale: string): Formatters {
   return {
     formatNumber: (value, decimals) =>
       formatDecimal(value, decimals ?? 0, decimals ?? 2),
+    formatExactNumber: value => formatDecimal(value, 0, 10),
     formatDistance,
     formatDuration,
     formatMetres: (lengthM, decimals) =>

@@ -9,6 +9,8 @@ export const fontFamilies = {
   display: 'InterDisplay-Bold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export type FontWeight = keyof typeof fontFamilies;
 
 function createTextStyle(

@@ -4,13 +4,12 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import {
   fontFamilies,
+  MAX_FONT_SCALE,
   typography,
   type FontWeight,
   type TextVariant,
 } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
-
-const MAX_FONT_SCALE = 2;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -37,6 +37,7 @@ export function Card({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
+    isolation: 'isolate',
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.border,

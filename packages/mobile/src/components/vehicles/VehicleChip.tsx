@@ -40,7 +40,7 @@ export function VehicleChip({
       onPress={onPress}
     >
       <View>
-        <VehicleSilhouette dimensions={vehicle} width={46} isActive />
+        <VehicleSilhouette dimensions={vehicle} width={44} isActive isCropped />
       </View>
       <AppText variant="label" numberOfLines={1} style={styles.name}>
         {vehicle.name}

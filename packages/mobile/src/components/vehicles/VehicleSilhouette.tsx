@@ -14,6 +14,8 @@ interface VehicleSilhouetteProps {
   dimensions: VehicleDimensions;
   width: number;
   isActive?: boolean;
+  /** Fills `width`. Otherwise all body types share one scale. */
+  isCropped?: boolean;
 }
 
 /** The side view of the body type that is closest to `dimensions`. */
@@ -21,19 +23,23 @@ export function VehicleSilhouette({
   dimensions,
   width,
   isActive = false,
+  isCropped = false,
 }: VehicleSilhouetteProps): ReactElement {
   const { colors } = useTheme();
   const color = isActive ? colors.primaryText : colors.vehicle;
-  const { body, windows, seams, trim, wheelXs, wheelRadius } =
+  const { body, windows, seams, trim, wheelXs, wheelRadius, margin } =
     SILHOUETTES[getBodyType(dimensions)];
   const wheelY = WHEEL_BASELINE_Y - wheelRadius;
+  const crop = isCropped ? margin : { x: 0, y: 0 };
+  const boxWidth = BOX_WIDTH - 2 * crop.x;
+  const boxHeight = BOX_HEIGHT - crop.y;
 
   return (
     <Svg
       aria-hidden
       width={width}
-      height={(width * BOX_HEIGHT) / BOX_WIDTH}
-      viewBox={`0 0 ${BOX_WIDTH} ${BOX_HEIGHT}`}
+      height={(width * boxHeight) / boxWidth}
+      viewBox={`${crop.x} ${crop.y} ${boxWidth} ${boxHeight}`}
     >
       <G
         fill={color}

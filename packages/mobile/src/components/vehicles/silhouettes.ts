@@ -8,10 +8,13 @@ interface Silhouette {
   trim: string;
   wheelXs: [rear: number, front: number];
   wheelRadius: number;
+  /** The empty space beside and above the vehicle that a close-up removes. */
+  margin: { x: number; y: number };
 }
 
 export const SILHOUETTES: Record<BodyType, Silhouette> = {
   cityCar: {
+    margin: { x: 26, y: 32 },
     body: 'M41 68Q38 68 38 64.5V58Q38 55 39.5 52L44 41Q45.7 37 51 36.7Q66 35.6 80 37Q85 37.5 89 40.5L102 50Q113 51.5 118 54.5Q122 57 122 62V65Q122 68 119 68H115.8A9.9 9.9 0 1 0 96.2 68H63.8A9.9 9.9 0 1 0 44.2 68Z',
     windows:
       'M49.5 42Q50.3 40 53 39.9L66 39.6V50H48.5Q46.3 50 47 48ZM69 39.6L80 40.2Q84 40.5 87 42.8L96 50H69Z',
@@ -21,6 +24,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 5.5,
   },
   hatchback: {
+    margin: { x: 22, y: 32 },
     body: 'M31 68Q27 68 27 64V57Q27 54 29 51.5L36.5 41L35 38.5Q58 35 79 37Q85 37.6 90 41L104 50Q120 51.5 128 55Q133 57.2 133 62V65Q133 68 129 68H122.2A10.4 10.4 0 1 0 101.8 68H57.2A10.4 10.4 0 1 0 36.8 68Z',
     windows:
       'M46 41.5Q47 40.4 50 40.2L67 39.5V50L40.5 49ZM70 39.5L79 40.1Q84 40.6 88 43.3L98 50.5L70 50.1Z',
@@ -30,6 +34,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 6,
   },
   estate: {
+    margin: { x: 16, y: 31 },
     body: 'M23 68Q19 68 19 64V56Q19 53 21 50.5L28 40.5L27 38.5Q58 36 84 37.2Q90 37.6 95 41L109 50Q127 51.2 136 55Q141 57.2 141 62V65Q141 68 137 68H129.2A10.4 10.4 0 1 0 108.8 68H54.2A10.4 10.4 0 1 0 33.8 68Z',
     windows:
       'M33 41.3L49 40.4L47.5 49.6L27.5 49.2ZM52 40.3L72 39.9V50L50.5 49.6ZM75 39.9L84 40.3Q89 40.6 93 43.3L103 50.5L75 50.1Z',
@@ -39,6 +44,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 6,
   },
   suv: {
+    margin: { x: 14, y: 23 },
     body: 'M22 66Q18 66 18 62V51Q18 48 19.5 45L25.5 32.5L24 30Q56 27.8 84 29Q90 29.3 94 32.5L107 43Q127 44 137 47Q142 48.6 142 54V62Q142 66 138 66H130.2A12.4 12.4 0 1 0 105.8 66H55.2A12.4 12.4 0 1 0 30.8 66Z',
     windows:
       'M31 33L47 32.2L45 42.5L26.5 42ZM50 32.1L71 31.8V43L48 42.6ZM74 31.8L84 32.1Q89 32.4 92 35L102 43.5L74 43.1Z',
@@ -48,6 +54,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 8,
   },
   pickup: {
+    margin: { x: 7, y: 24 },
     body: 'M14 65Q10 65 10 61V44Q10 42 12 42H53L55 30.5Q55.6 27.5 59 27.5H92Q97 27.5 100 30.5L111 41Q134 41.6 145 43.5Q150 44.5 150 49V61Q150 65 146 65H139.4A12.4 12.4 0 1 0 114.6 65H49.4A12.4 12.4 0 1 0 24.6 65Z',
     windows: 'M60 31H77V41.5H58ZM80 31H92Q95.5 31 98 33.3L106 41.5H80Z',
     seams: 'M53 43V63M78.5 44V63M108 44V62M82 47h5M59 47h5M12 46H52',
@@ -56,6 +63,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 8,
   },
   van: {
+    margin: { x: 12, y: 15 },
     body: 'M19 67Q15 67 15 63V25Q15 18 22 18H101Q108 18 112 23L126 42Q137 44.5 142 48.5Q145 51 145 56V63Q145 67 141 67H132.2A11.4 11.4 0 1 0 109.8 67H53.2A11.4 11.4 0 1 0 30.8 67Z',
     windows:
       'M97 25H105Q108 25 110 27.7L120.5 42.5L97 41Q95 41 95 39V27Q95 25 97 25Z',
@@ -66,6 +74,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 7,
   },
   campervan: {
+    margin: { x: 8, y: 6 },
     body: 'M15 67Q11 67 11 63V21Q11 12 20 12H94Q103 12 109 18L115 24L129 42Q141 44.5 146 48.5Q149 51 149 56V63Q149 67 145 67H136.2A11.4 11.4 0 1 0 113.8 67H50.2A11.4 11.4 0 1 0 27.8 67Z',
     windows:
       'M101 27H110Q112.5 27 114 29L124 43L101 41.5Q99 41.4 99 39.5V29Q99 27 101 27ZM24 27H48q3 0 3 3v7q0 3-3 3H24q-3 0-3-3v-7q0-3 3-3ZM67 27H87q3 0 3 3v7q0 3-3 3H67q-3 0-3-3v-7q0-3 3-3Z',
@@ -75,6 +84,7 @@ export const SILHOUETTES: Record<BodyType, Silhouette> = {
     wheelRadius: 7,
   },
   motorhome: {
+    margin: { x: 0, y: 0 },
     body: 'M8 65Q3 64 3 60V12Q3 5 10 5H119Q134 5 140 14Q144 21 139 24Q137 25.5 133 25.5H125L138 43Q149 45.5 154 49.5Q157 52 157 57V63Q157 67 153 67H145.2A11.4 11.4 0 1 0 122.8 67H52.2A11.4 11.4 0 1 0 29.8 67H20Z',
     windows:
       'M113 29.5H123L133 44L113 42.5Q111 42.4 111 40.5V31.5Q111 29.5 113 29.5ZM15 22H35q3 0 3 3v9q0 3-3 3H15q-3 0-3-3v-9q0-3 3-3ZM47 22H71q3 0 3 3v9q0 3-3 3H47q-3 0-3-3v-9q0-3 3-3ZM88 24h7q2 0 2 2v9q0 2-2 2h-7q-2 0-2-2v-9q0-2 2-2ZM116 12h11a3 3 0 0 1 0 6h-11a3 3 0 0 1 0-6Z',

@@ -5,6 +5,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   tryAgain: 'Try again',
+  sampleData: 'Sample roads, not for driving',
   band: { good: 'Good', fair: 'Fair', tight: 'Tight', unknown: 'No data' },
   score: 'Comfort score {{score}} out of 100',
   guessedScore: 'Comfort score {{score}} out of 100, a guess',

@@ -8,6 +8,7 @@ export const common: Translation<typeof english> = {
   cancel: 'Annulla',
   close: 'Chiudi',
   tryAgain: 'Riprova',
+  sampleData: 'Strade di esempio, non per la guida',
   band: {
     good: 'Buono',
     fair: 'Medio',

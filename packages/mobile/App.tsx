@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppProviders } from './src/components/AppProviders';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/services';
@@ -11,7 +12,9 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
-          <AppNavigator />
+          <AppProviders>
+            <AppNavigator />
+          </AppProviders>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useVehicles } from '../hooks/useVehicles';
+import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { VehicleFormScreen } from '../screens/VehicleFormScreen';
+import { VehicleSetupScreen } from '../screens/VehicleSetupScreen';
+import { VehiclesScreen } from '../screens/VehiclesScreen';
+import { useNavigationTheme } from '../theme/useNavigationTheme';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -10,15 +17,25 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
  * screens, which also resets the history.
  */
 export function AppNavigator() {
-  const hasVehicle = false;
+  const hasVehicle = useVehicles().activeVehicle !== null;
+  const theme = useNavigationTheme();
   return (
-    <NavigationContainer>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasVehicle ? (
-          <Stack.Group>{null}</Stack.Group>
+          <Stack.Group>
+            <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+            <Stack.Screen name="Preferences" component={PreferencesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </Stack.Group>
         ) : (
-          <Stack.Group>{null}</Stack.Group>
+          <Stack.Screen name="VehicleSetup" component={VehicleSetupScreen} />
         )}
+        <Stack.Screen
+          name="VehicleForm"
+          component={VehicleFormScreen}
+          navigationKey={hasVehicle ? 'app' : 'setup'}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RootStackParamList = {
   VehicleSetup: undefined;
+  VehicleForm: { vehicleId: string } | undefined;
+  Vehicles: undefined;
+  Preferences: undefined;
+  Settings: undefined;
   Map: { areaName?: string } | undefined;
 };
 

@@ -19,7 +19,7 @@ class MetricProjection:
         """Return the point, of shape (2,), for a position in degrees."""
         return np.array(self._proj(lng, lat))
 
-    def project_vertices(self, vertices: IntArray) -> FloatArray:
+    def project_vertices(self, vertices: IntArray | FloatArray) -> FloatArray:
         """Return the points, of shape (n, 2), for longitudes and latitudes in microdegrees."""
         degrees = vertices / MICRODEGREES_PER_DEGREE
         return np.column_stack(self._proj(degrees[:, 0], degrees[:, 1]))

@@ -5,16 +5,16 @@ from dataclasses import dataclass, replace
 from typing import Self
 
 import numpy as np
-import shapely
 
 from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.road_graph.enclosing_shapes import NO_SHAPE, find_enclosing_shapes
 from largo.road_graph.graph import RoadGraph
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 from largo.scoring.coverage import Area, Coverage, build_areas
 from largo.scoring.model import ScoringModel
 from largo.scoring.widths import TurningWidths, compute_turning_widths, compute_widths_m
 
-NO_AREA = -1
+NO_AREA = NO_SHAPE
 
 
 @dataclass(frozen=True, eq=False)
@@ -65,12 +65,7 @@ def _assign_areas(graph: RoadGraph, areas: list[Area]) -> IntArray:
     vertices, offsets = graph.network.vertices, graph.network.vertex_offsets
     middles = (vertices[offsets[:-1]] + vertices[offsets[1:] - 1]) / (2 * MICRODEGREES_PER_DEGREE)
     lngs, lats = np.ascontiguousarray(middles.T)
-    area_index = np.full(graph.segment_count, NO_AREA, dtype=np.int16)
-    for index, area in sorted(enumerate(areas), key=lambda item: -item[1].shape.area):
-        west, south, east, north = area.shape.bounds
-        in_box = np.flatnonzero((lngs >= west) & (lngs <= east) & (lats >= south) & (lats <= north))
-        area_index[in_box[shapely.contains_xy(area.shape, lngs[in_box], lats[in_box])]] = index
-    return area_index
+    return find_enclosing_shapes([area.shape for area in areas], lngs, lats)
 
 
 def _index_report_counts(graph: RoadGraph, counts_by_id: Mapping[str, int]) -> IntArray:

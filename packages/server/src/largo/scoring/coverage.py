@@ -14,10 +14,10 @@ from pydantic import (
     StringConstraints,
     field_validator,
 )
-from pyproj import Geod
 from shapely.geometry.base import BaseGeometry
 
 from largo.scoring.operator_file import parse_operator_file
+from largo.scoring.route_line import ELLIPSOID
 
 MAX_FEATURE_COUNT = 2000
 DEFAULT_RADIUS_M = 3000
@@ -127,9 +127,8 @@ def build_areas(coverage: Coverage) -> list[Area]:
 
 
 def _build_circle(name: str, lat: float, lng: float) -> AreaFeature:
-    ellipsoid = Geod(ellps="WGS84")
     ring = [
-        list(ellipsoid.fwd(lng, lat, azimuth_deg, DEFAULT_RADIUS_M)[:2])
+        list(ELLIPSOID.fwd(lng, lat, azimuth_deg, DEFAULT_RADIUS_M)[:2])
         for azimuth_deg in np.linspace(360, 0, DEFAULT_VERTEX_COUNT, endpoint=False).tolist()
     ]
     return AreaFeature(

@@ -1,10 +1,12 @@
 """Requests and results of route scoring and of the road overlay."""
 
+from functools import cached_property
 from typing import Literal, TypeAlias
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from largo.road_graph.network import RestrictionBasis, RestrictionKind
+from largo.road_graph.polyline import decode_polyline
 from largo.schemas import (
     ApiModel,
     EncodedPolyline,
@@ -15,7 +17,14 @@ from largo.schemas import (
     Preferences,
     VehicleDimensions,
 )
+from largo.scoring.route_line import RouteLine, measure_line
 
+MAX_POINT_COUNT = 250_000
+MAX_TOTAL_LENGTH_KM = 15_000
+MAX_BOUNDS_SPAN_DEG = 0.25
+
+Dimension: TypeAlias = Literal["width", "height", "weight"]
+Band: TypeAlias = Literal["good", "fair", "tight", "unknown", "blocked"]
 Reason: TypeAlias = Literal[
     "narrow",
     "oncoming_narrow",
@@ -63,7 +72,7 @@ class ScoredSegment(ApiModel):
     score: int = Field(ge=0, le=100)
     known: bool
     reasons: list[Reason]
-    legal_block: Literal["width", "height", "weight"] | None
+    legal_block: Dimension | None
     """The route's `limits` entry of the same segment says if the block is legal or physical."""
     street_name: str | None
     width_m: float | None
@@ -100,12 +109,34 @@ class RouteGeometry(ApiModel):
     id: str = Field(min_length=1, max_length=100)
     geometry: EncodedPolyline
 
+    @field_validator("geometry")
+    @classmethod
+    def check_polyline(cls, geometry: str) -> str:
+        point_count = len(decode_polyline(geometry))
+        if not 2 <= point_count <= MAX_POINT_COUNT:
+            raise ValueError(f"geometry must have 2 to {MAX_POINT_COUNT} points, got {point_count}")
+        return geometry
+
+    @cached_property
+    def line(self) -> RouteLine:
+        return measure_line(decode_polyline(self.geometry))
+
 
 class ScoreRequest(ApiModel):
     routes: list[RouteGeometry] = Field(min_length=1, max_length=10)
     vehicle: VehicleDimensions
     preferences: Preferences = Preferences()
     model_version: str | None = Field(default=None, max_length=100)
+
+    @field_validator("routes")
+    @classmethod
+    def check_total_length(cls, routes: list[RouteGeometry]) -> list[RouteGeometry]:
+        length_km = sum(route.line.get_matchable_length_m() for route in routes) / 1000
+        if length_km > MAX_TOTAL_LENGTH_KM:
+            raise ValueError(
+                f"routes must total at most {MAX_TOTAL_LENGTH_KM} km, got {length_km:.0f}"
+            )
+        return routes
 
 
 class ScoreResponse(ApiModel):
@@ -125,10 +156,22 @@ class RoadsRequest(ApiModel):
     vehicle: VehicleDimensions
     preferences: Preferences = Preferences()
 
+    @field_validator("bounds")
+    @classmethod
+    def check_spans(cls, bounds: Bounds) -> Bounds:
+        spans_deg = {
+            "east - west": bounds.east - bounds.west,
+            "north - south": bounds.north - bounds.south,
+        }
+        for name, span_deg in spans_deg.items():
+            if not 0 <= round(span_deg, 6) <= MAX_BOUNDS_SPAN_DEG:
+                raise ValueError(f"{name} must be in [0, {MAX_BOUNDS_SPAN_DEG}], got {span_deg:g}")
+        return bounds
+
 
 class OverlayRoad(ApiModel):
     geometry: EncodedPolyline
-    band: Literal["good", "fair", "tight", "unknown", "blocked"]
+    band: Band
 
 
 class RoadsResponse(ApiModel):

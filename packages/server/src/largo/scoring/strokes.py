@@ -1,0 +1,86 @@
+"""Merges segments into few polylines, for a map that draws each polyline as its own view."""
+
+from typing import NamedTuple
+
+import numpy as np
+from numba import njit
+
+from largo.arrays import IntArray
+from largo.road_graph.graph import RoadGraph
+from largo.road_graph.ranges import compute_offsets, expand_ranges
+
+
+class _Subgraph(NamedTuple):
+    """Edges and junctions are numbered locally. Edge `e ^ 1` is the reverse of `e`."""
+
+    start_junction: IntArray
+    outgoing_offsets: IntArray
+    outgoing_edges: IntArray
+
+
+def merge_segments(graph: RoadGraph, segments: IntArray, may_retrace: bool) -> list[IntArray]:
+    """Return strokes, each an array of consecutive edges, that together cover segments.
+
+    With may_retrace, a stroke returns from each dead end, so connected segments form one stroke.
+    Without it, each segment appears once.
+    """
+    if len(segments) == 0:
+        return []
+    edges = np.column_stack([2 * segments, 2 * segments + 1]).ravel()
+    junctions = np.unique_inverse(graph.edge_start_junction[edges]).inverse_indices
+    degrees = np.bincount(junctions)
+    subgraph = _Subgraph(
+        junctions, compute_offsets(junctions, len(degrees)), np.argsort(junctions, kind="stable")
+    )
+    # Some stroke must end at each junction of odd degree, so starting there wastes none.
+    roots = np.argsort(degrees % 2 == 0, kind="stable")
+    walk, stroke_starts = _walk_depth_first(subgraph, roots, may_retrace)
+    return np.split(edges[walk], stroke_starts[1:])
+
+
+def build_stroke_vertices(graph: RoadGraph, edges: IntArray, cell_microdegrees: int) -> IntArray:
+    """Return the vertices of a stroke, less those in the same grid cell as the one before."""
+    offsets = graph.network.vertex_offsets
+    firsts, lasts = offsets[edges >> 1], offsets[(edges >> 1) + 1] - 1
+    # A reversed edge is a range of negated indices, which ascends while the indices descend.
+    _, signed_indices = expand_ranges(
+        np.where(edges & 1, -lasts, firsts), np.where(edges & 1, -firsts, lasts) + 1
+    )
+    vertices: IntArray = graph.network.vertices[np.abs(signed_indices)]
+    cell_changes = np.diff(vertices[:-1] // cell_microdegrees, axis=0)
+    is_new_cell = (cell_changes[:, 0] | cell_changes[:, 1]) != 0
+    return vertices.compress(np.concatenate([[True], is_new_cell, [True]]), axis=0)
+
+
+@njit(nogil=True, cache=True)
+def _walk_depth_first(
+    subgraph: _Subgraph, roots: IntArray, may_retrace: bool
+) -> tuple[IntArray, IntArray]:
+    """Return the edges of all strokes in order, and the index at which each stroke starts."""
+    is_drawn = np.zeros(len(subgraph.start_junction) // 2, dtype=np.bool_)
+    next_rows = subgraph.outgoing_offsets[:-1].copy()
+    walk = [0 for _ in range(0)]
+    stroke_starts, stack, return_edges = walk.copy(), walk.copy(), walk.copy()
+    for junction in roots:
+        is_stroke_open = False
+        while stack or next_rows[junction] < subgraph.outgoing_offsets[junction + 1]:
+            if next_rows[junction] == subgraph.outgoing_offsets[junction + 1]:
+                edge = stack.pop() ^ 1
+                return_edges.append(edge)
+                is_stroke_open = may_retrace
+            else:
+                edge = subgraph.outgoing_edges[next_rows[junction]]
+                next_rows[junction] += 1
+                if is_drawn[edge >> 1]:
+                    continue
+                is_drawn[edge >> 1] = True
+                if is_stroke_open:
+                    walk.extend(return_edges)
+                else:
+                    stroke_starts.append(len(walk))
+                is_stroke_open = True
+                return_edges.clear()
+                walk.append(edge)
+                stack.append(edge)
+            junction = subgraph.start_junction[edge ^ 1]
+    return np.array(walk), np.array(stroke_starts)

@@ -5,6 +5,8 @@ from pydantic import Field
 from largo.road_graph.network import PlaceKind
 from largo.schemas import ApiModel, Position
 
+MAX_RESULT_COUNT = 5
+
 
 class GeocodeRequest(ApiModel):
     query: str = Field(min_length=1, max_length=200)
@@ -19,4 +21,4 @@ class GeocodedPlace(Position):
 
 
 class GeocodeResponse(ApiModel):
-    places: list[GeocodedPlace] = Field(max_length=5)
+    places: list[GeocodedPlace] = Field(max_length=MAX_RESULT_COUNT)

@@ -14,6 +14,7 @@ from largo.importer.extract_reader import read_extract
 from largo.importer.footprints import FootprintIndex
 from largo.importer.gradient import estimate_gradients_percent
 from largo.importer.node_restrictions import split_at_restricted_nodes
+from largo.importer.places import read_places
 from largo.importer.progress import ProgressCallback, ignore_progress, report_stage
 from largo.importer.restrictions import build_restrictions
 from largo.importer.segment_table import build_segments
@@ -54,7 +55,7 @@ def import_network(
         gradient_percent = estimate_gradients_percent(graph, strokes, rasters)
         segments = build_segments(graph, strokes, clearances, gradient_percent)
     with report_stage(on_progress, "Reading places"):
-        places = []
+        places = read_places(extract_paths)
     with report_stage(on_progress, "Resolving restrictions"):
         car_parks = [car_park for extract in extracts for car_park in extract.car_parks]
         network = RoadNetwork(

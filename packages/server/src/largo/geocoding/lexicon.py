@@ -1,0 +1,104 @@
+"""What place search knows about Italian and English words. All entries are folded."""
+
+from largo.road_graph.network import PlaceKind
+
+
+def _parse_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())
+
+
+# Articles and prepositions, and the parts of a postal address that name no place.
+FILLER_WORDS = _parse_words(
+    """a ad agli ai al all alla alle allo and d da dal dall dalla de degli dei del dell della delle
+    dello dels di e ed el gli i il in l la le les lo near of sul sulla the vicino
+    civico italia italy n no nr provincia sicilia sicily snc"""
+)
+STREET_TYPES = _parse_words(
+    """avinguda calle carrer contrada corso cortile discesa largo localita lungomare passeig piazza
+    piazzale piazzetta placa road ronco salita square strada street traversa triq via viale vico
+    vicolo"""
+)
+KIND_WORDS = {
+    PlaceKind.HOTEL: _parse_words("albergo alberghi bnb hotel hotels"),
+    PlaceKind.CAMPSITE: _parse_words("campeggio campeggi camper camping campsite campsites"),
+    PlaceKind.STATION: _parse_words("station stazione"),
+    PlaceKind.RESTAURANT: _parse_words("restaurant restaurants ristorante ristoranti"),
+    PlaceKind.CAR_PARK: _parse_words("parcheggio parcheggi parking"),
+    PlaceKind.TOWN: _parse_words("center centre centro"),
+}
+GENERIC_WORDS = STREET_TYPES.union(*KIND_WORDS.values())
+
+# Regular expressions for contractions, which are not prefixes of the words that they stand for.
+CONTRACTIONS = {
+    r"p\.?zz?a": "piazza",
+    r"p\.?z?[lz]e": "piazzale",
+    r"p\.?tta": "piazzetta",
+    r"p\.ta": "porta",
+    r"v\.?le": "viale",
+    r"v\.?lo": "vicolo",
+    r"c\.?so": "corso",
+    r"c[./]?da": "contrada",
+    r"l\.?go": "largo",
+    r"f\.?lli": "fratelli",
+    r"s\.t[ao]|s\.s(?=\.)": "ss",
+    r"car ?parks?": "parking",
+    r"b ?& ?b": "bnb",
+}
+
+_EQUIVALENTS = """
+    s san sant santa santo santi st saint ss
+    ss santissima santissimo
+    ss statale
+    sp provinciale
+    duomo cattedrale cathedral catedral
+    chiesa church
+    castello castle
+    museo museum
+    teatro theatre theater
+    greco greek
+    palazzo palace
+    piazza square
+    ponte bridge
+    torre tower
+    fontana fountain
+    giardino giardini garden gardens
+    spiaggia beach
+    mercato market
+    ospedale hospital
+    farmacia pharmacy
+    aeroporto airport
+    universita university
+    stazione station
+    albergo hotel
+    campeggio camping campsite
+    parcheggio parking
+    ristorante restaurant
+"""
+# Dates and monarchs: "Via XX Settembre" is also written "20 Settembre" and "Venti Settembre".
+_NUMBER_WORDS = """primo due/secondo tre/terzo quattro cinque sei sette otto nove dieci undici
+    dodici tredici quattordici quindici sedici diciassette diciotto diciannove venti ventuno
+    ventidue ventitre ventiquattro venticinque ventisei ventisette ventotto ventinove trenta
+    trentuno"""
+_ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
+
+
+def get_word_weight(word: str) -> float:
+    """Return how much word says about which place is meant, up to 1."""
+    if word in FILLER_WORDS:
+        return 0.05
+    return 0.4 if word in GENERIC_WORDS or len(word) == 1 else 1.0
+
+
+def _build_synonyms() -> dict[str, set[str]]:
+    groups = [line.split() for line in _EQUIVALENTS.splitlines()]
+    for number, words in enumerate(_NUMBER_WORDS.split(), start=1):
+        numeral = "x" * (number // 10) + _ROMAN_UNITS[number % 10]
+        groups.append([str(number), numeral, *words.split("/")])
+    synonyms: dict[str, set[str]] = {}
+    for group in groups:
+        for word in group:
+            synonyms.setdefault(word, set()).update(group)
+    return synonyms
+
+
+SYNONYMS = _build_synonyms()

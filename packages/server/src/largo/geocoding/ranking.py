@@ -1,0 +1,121 @@
+"""Selects and orders the entries that match a query."""
+
+import math
+
+import numpy as np
+
+from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.geocoding.place_index import KIND_CODES, PlaceIndex
+from largo.geocoding.query import Term
+from largo.geocoding.term_match import TermMatch
+from largo.road_graph.network import PlaceKind
+from largo.schemas import Position
+
+# An entry's rank is its relevance, in [0, 1], plus these bonuses, less the distance penalty.
+NAME_COVERAGE_BONUS = 0.3
+KIND_BONUSES = {
+    PlaceKind.TOWN: 0.1,
+    PlaceKind.STREET: 0.1,
+    PlaceKind.ADDRESS: 0.1,
+    PlaceKind.SIGHT: 0.08,
+    PlaceKind.STATION: 0.05,
+    PlaceKind.CAMPSITE: 0.04,
+    PlaceKind.HOTEL: 0.02,
+    PlaceKind.CAR_PARK: 0.02,
+}
+# Per factor of ten in the number of a town's entries, and in kilometres from the bias location.
+TOWN_SIZE_BONUS = 0.1
+DISTANCE_PENALTY = 0.1
+
+# An entry whose relevance is this far under the best is noise.
+MAX_RELEVANCE_GAP = 0.3
+MIN_PARTIAL_MATCH_COVERAGE = 0.75
+KILOMETRES_PER_DEGREE = 111.2
+
+_BONUS_BY_KIND_CODE = np.array([KIND_BONUSES.get(kind, 0.0) for kind in KIND_CODES])
+
+
+def rank_entries(index: PlaceIndex, terms: list[Term], bias: Position | None) -> IntArray:
+    """Return the matching entries, the best first. terms must not be empty."""
+    matches = [TermMatch(index, term) for term in terms]
+    entries = _find_full_matches(index, matches)
+    if len(entries) == 0:
+        entries = _find_partial_matches(index, matches)
+
+    weights = np.array([term.weight for term in terms])
+    relevances = weights @ [match.rate_entries(entries) for match in matches] / weights.sum()
+    is_relevant = relevances >= relevances.max(initial=0) - MAX_RELEVANCE_GAP
+    entries = entries[is_relevant]
+    ranks = (
+        relevances[is_relevant]
+        + NAME_COVERAGE_BONUS * _compute_name_coverage(index, matches, entries)
+        + _BONUS_BY_KIND_CODE[index.kind_codes[entries]]
+        + TOWN_SIZE_BONUS * np.log10(1 + index.town_sizes[entries])
+    )
+    if bias is not None:
+        ranks -= DISTANCE_PENALTY * np.log10(1 + _estimate_distances_km(index, entries, bias))
+    return entries.take(np.argsort(-ranks, kind="stable"))
+
+
+def _find_full_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
+    """Return the entries that match every required term."""
+    entries = _list_eligible_entries(index, matches)
+    for match in matches:
+        if match.term.is_required:
+            entries = entries.compress(match.rate_entries(entries) > 0)
+    return entries[_is_identified(matches, entries)]
+
+
+def _find_partial_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
+    """Return the entries whose whole name is in the query, beside one word that they lack.
+
+    That word stands inside the name, like a given name that the map omits. A word outside the
+    name may be another town, so only an entry with no town may lack it.
+    """
+    entries = _list_eligible_entries(index, matches)
+    entries = entries[_compute_name_coverage(index, matches, entries) >= MIN_PARTIAL_MATCH_COVERAGE]
+    is_missing = np.array(
+        [(match.rate_entries(entries) == 0) & match.term.is_required for match in matches]
+    )
+    in_name = np.array([match.rate_names(entries) > 0 for match in matches])
+    is_inside_name = (in_name[:-2] & is_missing[1:-1] & in_name[2:]).any(axis=0)
+    has_required_word = in_name[[match.term.is_required for match in matches]].any(axis=0)
+    lacks_one_word = has_required_word & (is_missing.sum(axis=0) == 1)
+    partial_matches: IntArray = entries[
+        lacks_one_word & (is_inside_name | ~index.has_town[entries])
+    ]
+    return partial_matches
+
+
+def _list_eligible_entries(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
+    """Return every entry but the addresses whose house number is not in the query."""
+    is_eligible = index.kind_codes != KIND_CODES[PlaceKind.ADDRESS]
+    for match in matches:
+        if match.term.house_number:
+            is_eligible |= match.rate_house_numbers(np.arange(len(is_eligible))) > 0
+    return np.flatnonzero(is_eligible)
+
+
+def _is_identified(matches: list[TermMatch], entries: IntArray) -> BoolArray:
+    """False where the query names only the locality, and so would match all that lies in it."""
+    is_identified = np.zeros(len(entries), dtype=np.bool_)
+    for match in matches:
+        is_identified |= match.rate_kinds(entries) > 0
+        if match.term.is_required or match.term.weight == 1:
+            is_identified |= match.rate_names(entries) > 0
+    return is_identified
+
+
+def _compute_name_coverage(
+    index: PlaceIndex, matches: list[TermMatch], entries: IntArray
+) -> FloatArray:
+    """Return the share of each entry's name that the query spells out."""
+    matched_weights = sum(match.term.weight * match.rate_names(entries) for match in matches)
+    coverage: FloatArray = matched_weights / np.maximum(index.name_weights[entries], 1e-6)
+    return coverage.clip(0, 1)
+
+
+def _estimate_distances_km(index: PlaceIndex, entries: IntArray, origin: Position) -> FloatArray:
+    east_deg = (index.lngs[entries] - origin.lng) * math.cos(math.radians(origin.lat))
+    distances_deg: FloatArray = np.hypot(east_deg, index.lats[entries] - origin.lat)
+    return distances_deg * KILOMETRES_PER_DEGREE

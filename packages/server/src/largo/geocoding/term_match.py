@@ -1,0 +1,55 @@
+"""How well the entries of a PlaceIndex match one term of a query."""
+
+import numpy as np
+
+from largo.arrays import FloatArray, IntArray
+from largo.geocoding.lexicon import KIND_WORDS
+from largo.geocoding.place_index import KIND_CODES, PlaceIndex
+from largo.geocoding.query import Term
+from largo.geocoding.word_index import EXACT_QUALITY, PREFIX_QUALITY
+
+# Another village of the municipality, or the coverage area, counts less than the place's own.
+SURROUNDINGS_FACTOR = 0.75
+KIND_QUALITY = 0.9375
+
+
+class TermMatch:
+    """Each method returns one quality in [0, 1] for each of entries."""
+
+    def __init__(self, index: PlaceIndex, term: Term) -> None:
+        self.term = term
+        self._index = index
+        self._by_name = index.names.match_term(term)
+        self._by_locality = np.maximum(
+            index.localities.match_term(term),
+            index.surroundings.match_term(term) * SURROUNDINGS_FACTOR,
+        )
+        self._by_kind = np.array(
+            [KIND_QUALITY * (term.word in KIND_WORDS.get(kind, ())) for kind in KIND_CODES],
+            dtype=np.float32,
+        )
+
+    def rate_names(self, entries: IntArray) -> FloatArray:
+        return self._by_name[self._index.name_ids[entries]]
+
+    def rate_kinds(self, entries: IntArray) -> FloatArray:
+        return self._by_kind[self._index.kind_codes[entries]]
+
+    def rate_house_numbers(self, entries: IntArray) -> FloatArray:
+        """A number with another letter, as 12/A is to 12, is a partial match."""
+        index = self._index
+        qualities = np.zeros(index.house_numbers.text_count, dtype=np.float32)
+        if self.term.house_number:
+            qualities[index.house_number_digits.find_texts(self.term.word)] = PREFIX_QUALITY
+            qualities[index.house_numbers.find_texts(self.term.house_number)] = EXACT_QUALITY
+        return qualities[index.house_number_ids[entries]]
+
+    def rate_entries(self, entries: IntArray) -> FloatArray:
+        """Return the best of the name, the locality, the kind and the house number."""
+        qualities = self.rate_names(entries)
+        np.maximum(qualities, self._by_locality[self._index.locality_ids[entries]], out=qualities)
+        if self._by_kind.any():
+            np.maximum(qualities, self.rate_kinds(entries), out=qualities)
+        if self.term.house_number:
+            np.maximum(qualities, self.rate_house_numbers(entries), out=qualities)
+        return qualities

@@ -1,0 +1,82 @@
+"""An inverted index from words to the texts that hold them."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from itertools import chain
+
+import numpy as np
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from largo.arrays import FloatArray, IntArray
+from largo.geocoding.lexicon import SYNONYMS
+from largo.geocoding.query import Term
+
+# How well a word of a text matches a term.
+EXACT_QUALITY = 1.0
+SYNONYM_QUALITY = 0.96875
+PREFIX_QUALITY = 0.8125
+TYPO_QUALITY = 0.625
+
+MIN_TYPO_LENGTH = 4
+_LAST_CHARACTER = "\U0010ffff"
+
+
+class WordIndex:
+    def __init__(self, texts: Sequence[Iterable[str]]) -> None:
+        """Each of texts is given as its words."""
+        postings = defaultdict(list)
+        for text_index, words in enumerate(texts):
+            for word in set(words):
+                postings[word].append(text_index)
+        self.text_count = len(texts)
+        # Sorted, so that the words with one prefix have one contiguous range of postings.
+        self._words = sorted(postings)
+        self._offsets = np.cumsum([0, *(len(postings[word]) for word in self._words)])
+        self._postings = np.fromiter(
+            chain.from_iterable(postings[word] for word in self._words), dtype=np.int32
+        )
+        self._words_by_length: dict[int, list[str]] = {}
+        for word in self._words:
+            self._words_by_length.setdefault(len(word), []).append(word)
+
+    def match_term(self, term: Term) -> FloatArray:
+        """Return, per text, the quality of its best match with term, or 0."""
+        qualities = np.zeros(self.text_count, dtype=np.float32)
+        for word in self._list_similar_words(term):
+            qualities[self.find_texts(word)] = TYPO_QUALITY
+        if term.is_prefix:
+            qualities[self._get_postings(*self._find_prefix_range(term.word))] = PREFIX_QUALITY
+        for word in SYNONYMS.get(term.word, ()):
+            qualities[self.find_texts(word)] = SYNONYM_QUALITY
+        qualities[self.find_texts(term.word)] = EXACT_QUALITY
+        return qualities
+
+    def find_texts(self, word: str) -> IntArray:
+        start = bisect_left(self._words, word)
+        return self._get_postings(start, start + (self._words[start : start + 1] == [word]))
+
+    def _get_postings(self, start: int, end: int) -> IntArray:
+        return self._postings[self._offsets[start] : self._offsets[end]]
+
+    def _find_prefix_range(self, prefix: str) -> tuple[int, int]:
+        return bisect_left(self._words, prefix), bisect_left(self._words, prefix + _LAST_CHARACTER)
+
+    def _list_similar_words(self, term: Term) -> list[str]:
+        """Return the words, and for a prefix that starts no word their starts, one typo away."""
+        length = len(term.word)
+        if term.house_number or length + 1 < MIN_TYPO_LENGTH:
+            return []
+        lengths = range(length - 1 if length >= MIN_TYPO_LENGTH else length + 1, length + 2)
+        words = list(chain.from_iterable(self._words_by_length.get(size, ()) for size in lengths))
+        choices = words.copy()
+        start, end = self._find_prefix_range(term.word)
+        if term.is_prefix and start == end and length > MIN_TYPO_LENGTH:
+            completions = self._words[slice(*self._find_prefix_range(term.word[0]))]
+            words += completions
+            choices += [word[:length] for word in completions]
+        matches = process.extract(
+            term.word, choices, scorer=OSA.distance, score_cutoff=1, limit=None
+        )
+        return [words[index] for _, _, index in matches]

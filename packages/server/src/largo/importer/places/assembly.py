@@ -1,0 +1,89 @@
+"""Turns the features of OSM extracts into one place per name, kind and town."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from pathlib import Path
+
+import numpy as np
+from scipy.cluster.hierarchy import DisjointSet
+from scipy.spatial import KDTree
+
+from largo.arrays import FloatArray
+from largo.importer.places.localities import find_districts, find_towns
+from largo.importer.places.reader import Feature, PlaceReader
+from largo.road_graph.network import Place, PlaceKind
+from largo.road_graph.projection import MICRODEGREES_PER_DEGREE, MetricProjection
+
+# Namesakes in one town are one place if steps of at most this length link them.
+MERGE_DISTANCES_M = {PlaceKind.STREET: 1500.0, PlaceKind.TOWN: 5000.0}
+DEFAULT_MERGE_DISTANCE_M = 150.0
+
+
+def read_places(extract_paths: Sequence[Path]) -> list[Place]:
+    reader = PlaceReader()
+    for path in extract_paths:
+        reader.read_file(path)
+    features = reader.features
+    if not features:
+        return []
+    points = _project_features(features)
+    towns = find_towns(features, points, reader.municipalities)
+    districts = find_districts(features, points)
+
+    namesakes = defaultdict(list)
+    for index, feature in enumerate(features):
+        namesakes[feature.kind, feature.names[0].casefold(), towns[index]].append(index)
+    places: dict[str, Place] = {}
+    for (kind, _, town), indices in namesakes.items():
+        distance_m = MERGE_DISTANCES_M.get(kind, DEFAULT_MERGE_DISTANCE_M)
+        for cluster in _split_into_clusters(indices, points, distance_m):
+            members = [features[index] for index in cluster]
+            main = _select_main_feature(members, points[cluster])
+            # Generated ids repeat between extracts.
+            place_id = f"{main.id}-{len(places)}" if main.id in places else main.id
+            aliases = [name for member in members for name in member.names]
+            aliases += filter(None, (districts[index] for index in cluster))
+            places[place_id] = _build_place(place_id, main, town, aliases)
+    return list(places.values())
+
+
+def _project_features(features: list[Feature]) -> FloatArray:
+    degrees = np.array([(feature.lng, feature.lat) for feature in features])
+    vertices = np.rint(degrees * MICRODEGREES_PER_DEGREE).astype(np.int64)
+    return MetricProjection(vertices).project_vertices(vertices)
+
+
+def _split_into_clusters(
+    indices: list[int], points: FloatArray, distance_m: float
+) -> list[list[int]]:
+    if len(indices) == 1:
+        return [indices]
+    clusters = DisjointSet(indices)
+    for first, second in KDTree(points[indices]).query_pairs(distance_m):
+        clusters.merge(indices[first], indices[second])
+    return [sorted(cluster) for cluster in clusters.subsets()]
+
+
+def _select_main_feature(members: list[Feature], points: FloatArray) -> Feature:
+    """Return the most central member, preferring a drivable way of a street, and else a node."""
+    if len(members) == 1:
+        return members[0]
+    is_secondary = [
+        not (member.is_surface_road if member.kind is PlaceKind.STREET else member.id[0] == "n")
+        for member in members
+    ]
+    distances_m = np.hypot(*(points - points.mean(axis=0)).T)
+    return members[int(np.lexsort([distances_m, is_secondary])[0])]
+
+
+def _build_place(place_id: str, feature: Feature, town: str | None, aliases: list[str]) -> Place:
+    label = feature.names[0]
+    return Place(
+        id=place_id,
+        label=label,
+        kind=feature.kind,
+        lat=feature.lat,
+        lng=feature.lng,
+        town=None if feature.kind is PlaceKind.TOWN and town == label else town,
+        aliases=tuple(alias for alias in dict.fromkeys(aliases) if alias not in (label, town)),
+    )

@@ -33,6 +33,13 @@ ManeuverType: TypeAlias = Literal[
     "roundabout",
     "arrive",
 ]
+RouteKind: TypeAlias = Literal["fastest", "comfort", "main"]
+RouteWarning: TypeAlias = Literal["marginal_road", "leaves_closed_zone"]
+HazardKind: TypeAlias = Literal["narrow", "hairpin", "tight_bend", "steep"]
+MoveReason: TypeAlias = Literal["blocked_road", "disconnected_road", "off_road"]
+NoRouteReason: TypeAlias = Literal[
+    "origin_outside_region", "destination_outside_region", "blocked", "not_connected"
+]
 
 
 class Origin(Position):
@@ -77,7 +84,7 @@ class CandidateSegment(ApiModel):
 class Hazard(ApiModel):
     """A mapped or measured difficulty. A road that is merely unknown has none."""
 
-    kind: Literal["narrow", "hairpin", "tight_bend", "steep"]
+    kind: HazardKind
     from_idx: int
     to_idx: int
     street_name: str | None
@@ -88,7 +95,7 @@ class Hazard(ApiModel):
 
 class CandidateRoute(ApiModel):
     id: str
-    kind: Literal["fastest", "comfort", "main"]
+    kind: RouteKind
     """The cost function that found the route. The app selects the cards."""
     duration_s: int
     distance_m: int
@@ -97,14 +104,14 @@ class CandidateRoute(ApiModel):
     major_road_share: float = Field(ge=0, le=1)
     segments: list[CandidateSegment]
     hazards: list[Hazard]
-    warnings: list[Literal["marginal_road", "leaves_closed_zone"]]
+    warnings: list[RouteWarning]
 
 
 class DeparturePoint(Position):
     """The start of the routes, where it is not on the road nearest to the origin."""
 
     distance_m: int
-    reason: Literal["blocked_road", "disconnected_road", "off_road"]
+    reason: MoveReason
     street_name: str | None
 
 
@@ -129,8 +136,5 @@ class RoutesResponse(ApiModel):
     departure_point: DeparturePoint | None
     arrival_point: ArrivalPoint | None
     blocking_restriction: Restriction | None
-    no_route_reason: (
-        Literal["origin_outside_region", "destination_outside_region", "blocked", "not_connected"]
-        | None
-    )
+    no_route_reason: NoRouteReason | None
     model_version: str

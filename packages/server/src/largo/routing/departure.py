@@ -1,0 +1,176 @@
+"""Chooses where a route starts, and how it leaves a closed zone or a marginal road."""
+
+from dataclasses import dataclass
+from typing import NamedTuple
+
+import numpy as np
+
+from largo.arrays import FloatArray, IntArray
+from largo.road_graph.projection import compute_bearing_changes_deg, compute_bearings_deg
+from largo.road_graph.spatial_index import NearbyPoints
+from largo.routing import costs
+from largo.routing.reachability import find_exit_path
+from largo.routing.router import Router
+from largo.routing.schemas import MoveReason
+from largo.routing.search import Seeds
+from largo.routing.snapping import ON_ROAD_DISTANCE_M, SNAP_RADII_M
+from largo.routing.trip_ends import TripEnd, widen_end
+from largo.routing.turn_table import NO_STATE
+
+# A road's rank is its distance plus these penalties. The lowest rank is where the driver is.
+HEADING_TOLERANCE_DEG = 30
+HEADING_PENALTY_M = 30
+TUNNEL_PENALTY_M = 50
+# Roads whose ranks differ by less meet at the origin, and a route may start on any of them.
+RANK_TOLERANCE_M = 1.0
+# A position is no more accurate than this, so a shorter move of the start is not reported.
+POSITION_TOLERANCE_M = 5.0
+# A route starts against the heading only if driving on leads nowhere.
+AGAINST_HEADING_COST_S = 3600.0
+
+RESTRICTED = costs.CLOSED | costs.MARGINAL | costs.AVOIDED
+EXIT_FUNCTION = costs.RELAXED._replace(forbidden_flags=costs.IMPASSABLE)
+
+
+class Start(NamedTuple):
+    """Fixed first states of a route. There are several only on the way out of an enclave."""
+
+    states: IntArray
+    # The position on the first state.
+    fraction: float
+    # Up to where the search takes over.
+    cost: float
+
+
+@dataclass(frozen=True)
+class Departure:
+    starts: list[Start]
+    # One per start, on its last state.
+    seeds: Seeds
+    distance_m: float
+    move_reason: MoveReason | None
+
+
+def choose_departure(
+    router: Router, origin: TripEnd, heading_deg: float | None, component: int
+) -> Departure | None:
+    """Return the starts on the best-ranked road that the vehicle can drive away from."""
+    end: TripEnd | None = origin
+    while end is not None:
+        roads = end.roads
+        mismatches_deg = _measure_heading_mismatches_deg(router, roads, heading_deg)
+        ranks_m = _rank_roads_m(router, roads, mismatches_deg, heading_deg is not None)
+        rows = ranks_m.argsort(kind="stable").tolist()
+        starts: list[Start] = []
+        # A road beyond the radius could beat a higher rank.
+        max_rank_m = end.radius_m if end.radius_m < SNAP_RADII_M[-1] else np.inf
+        for row in rows:
+            if ranks_m[row] > max_rank_m:
+                break
+            if router.search_graph.driving_components[roads.segment[row]] != component:
+                continue
+            on_road = _list_road_starts(router, roads, row, mismatches_deg[row])
+            on_road = _add_exits(router, on_road, router.get_enclave_limit(component))
+            if on_road and not starts:
+                chosen_row, max_rank_m = row, ranks_m[row] + RANK_TOLERANCE_M
+            starts += on_road
+        if starts:
+            reason = _find_move_reason(router, roads, rows[0], chosen_row)
+            return Departure(starts, _build_seeds(starts), roads.distance_m[chosen_row], reason)
+        end = widen_end(router.search_graph, end)
+    return None
+
+
+def _measure_heading_mismatches_deg(
+    router: Router, roads: NearbyPoints, heading_deg: float | None
+) -> FloatArray:
+    """Return, per road, the angle from the heading to its forward and to its backward edge."""
+    if heading_deg is None:
+        return np.zeros((len(roads.segment), 2))
+    points = router.graph.points
+    bearings_deg = compute_bearings_deg(points[roads.vertex + 1] - points[roads.vertex])
+    forward_deg = np.abs(compute_bearing_changes_deg(heading_deg, bearings_deg))
+    return np.column_stack([forward_deg, 180 - forward_deg])
+
+
+def _rank_roads_m(
+    router: Router, roads: NearbyPoints, mismatches_deg: FloatArray, has_heading: bool
+) -> FloatArray:
+    if has_heading:
+        is_allowed = router.graph.is_edge_allowed.reshape(-1, 2)[roads.segment]
+        mismatch_deg = np.where(is_allowed, mismatches_deg, 180).min(axis=1)
+        penalties_m = np.interp(mismatch_deg, [HEADING_TOLERANCE_DEG, 90], [0, HEADING_PENALTY_M])
+    else:
+        penalties_m = router.graph.segments.is_tunnel[roads.segment] * float(TUNNEL_PENALTY_M)
+    ranks_m: FloatArray = roads.distance_m + penalties_m
+    return ranks_m
+
+
+def _list_road_starts(
+    router: Router, roads: NearbyPoints, row: int, mismatches_deg: FloatArray
+) -> list[Start]:
+    """Return a start for each passable direction. An avoided road is left backwards."""
+    starts = []
+    for side, state in enumerate(_get_segment_states(router, roads.segment[row])):
+        if state == NO_STATE or router.profile.flags[state] & (costs.BLOCKED | costs.BARRIER):
+            continue
+        flags = router.profile.flags[state]
+        if flags & costs.AVOIDED and mismatches_deg[side] < mismatches_deg[1 - side]:
+            continue
+        fraction = float(abs(side - roads.fraction[row]))
+        cost = AGAINST_HEADING_COST_S if mismatches_deg[side] > 90 else 0.0
+        if flags & RESTRICTED:
+            cost += costs.PENALTY_FACTOR * (1 - fraction) * float(router.profile.durations_s[state])
+        starts.append(Start(np.array([state]), fraction, cost))
+    return starts
+
+
+def _add_exits(router: Router, starts: list[Start], enclave_limit: int) -> list[Start]:
+    """Add the shortest ways out of an enclave. Return no start if the vehicle is trapped."""
+    is_restricted = any(router.profile.flags[start.states[0]] & RESTRICTED for start in starts)
+    limit = max(enclave_limit, int(is_restricted))
+    exits = []
+    for start in starts:
+        cost, states = find_exit_path(
+            router.table, router.profile, EXIT_FUNCTION, costs.STRICT, int(start.states[0]), limit
+        )
+        if len(states) == 1 and not is_restricted:
+            return starts
+        if len(states) and not _passes_limit_in_transit(router, states):
+            exits.append(Start(states, start.fraction, start.cost + costs.PENALTY_FACTOR * cost))
+    if enclave_limit and not exits:
+        return []
+    return starts + [start for start in exits if len(start.states) > 1]
+
+
+def _passes_limit_in_transit(router: Router, states: IntArray) -> bool:
+    """A size limit with an exception for local traffic binds after the first unrestricted road."""
+    flags = router.profile.flags[states]
+    is_open = flags & (RESTRICTED | costs.DESTINATION_ONLY) == 0
+    return bool((flags[np.logical_or.accumulate(is_open)] & costs.LOCAL_LIMIT).any())
+
+
+def _find_move_reason(
+    router: Router, roads: NearbyPoints, best_row: int, chosen_row: int
+) -> MoveReason | None:
+    distance_m = roads.distance_m[chosen_row]
+    if distance_m <= roads.distance_m[best_row] + POSITION_TOLERANCE_M:
+        return "off_road" if distance_m > ON_ROAD_DISTANCE_M else None
+    is_blocked = any(
+        state != NO_STATE and router.profile.flags[state] & costs.IMPASSABLE
+        for state in _get_segment_states(router, roads.segment[best_row])
+    )
+    return "blocked_road" if is_blocked else "disconnected_road"
+
+
+def _get_segment_states(router: Router, segment: int) -> list[int]:
+    states: list[int] = router.table.edge_first_states[2 * segment : 2 * segment + 2].tolist()
+    return states
+
+
+def _build_seeds(starts: list[Start]) -> Seeds:
+    return Seeds(
+        np.array([start.states[-1] for start in starts]),
+        np.array([start.fraction if len(start.states) == 1 else 0.0 for start in starts]),
+        np.array([start.cost for start in starts]),
+    )

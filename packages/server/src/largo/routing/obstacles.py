@@ -1,0 +1,73 @@
+"""Names the restrictions that lengthen a route, or keep a vehicle from its destination."""
+
+import numpy as np
+
+from largo.arrays import IntArray
+from largo.routing import costs
+from largo.routing.alternatives import Drive, find_drive
+from largo.routing.arrival import Arrival
+from largo.routing.costs import CostFunction, TurnCosts
+from largo.routing.departure import Departure
+from largo.routing.router import Router
+from largo.routing.schemas import AvoidedRestriction
+from largo.routing.search import Seeds
+from largo.scoring.restrictions import describe_rule, list_edge_rules
+from largo.scoring.schemas import Restriction
+
+OBSTACLES = costs.BLOCKED | costs.BARRIER | costs.CLOSED | costs.MARGINAL | costs.DESTINATION_ONLY
+# A car to which no limit or closure applies. A barrier stops it too.
+UNRESTRICTED = CostFunction(
+    forbidden_flags=costs.BARRIER | costs.AVOIDED,
+    end_only_flags=0,
+    transit_cost_s=0.0,
+    turn_costs=TurnCosts(marginal=TurnCosts().tight),
+)
+# Passes as few obstacles as it can, so those that it passes are what is in the way.
+FEWEST_OBSTACLES = CostFunction(
+    forbidden_flags=costs.AVOIDED,
+    penalised_flags=OBSTACLES,
+    end_only_flags=0,
+    transit_cost_s=0.0,
+    turn_costs=costs.RELAXED.turn_costs._replace(impossible=TurnCosts().u_turn),
+)
+MAX_AVOIDED_COUNT = 8
+
+
+def find_avoided_restrictions(
+    router: Router, departure: Departure, arrival: Arrival, fastest: Drive
+) -> list[AvoidedRestriction]:
+    """Return what an unrestricted car meets between the same ends, once per kind and street."""
+    drive = find_drive(router, departure, arrival, UNRESTRICTED)
+    states = drive.states[router.profile.flags[drive.states] & OBSTACLES != 0]
+    if not len(states) or drive.duration_s >= fastest.duration_s:
+        return []
+    edges = router.table.state_edges[states[~np.isin(states, fastest.states)]]
+    edge_rules = list_edge_rules(router.context, router.vehicle, edges)
+    edge_rules.sort(key=lambda edge_rule: (-edge_rule.fit, edge_rule.rule.value or 0))
+
+    extra_min = round((fastest.duration_s - drive.duration_s) / 60)
+    avoided: dict[tuple[str, str | None], AvoidedRestriction] = {}
+    for position, rule, _ in edge_rules:
+        edge = int(edges[position])
+        key = (rule.kind, rule.name or router.graph.segments.street_name[edge >> 1])
+        if key not in avoided and len(avoided) < MAX_AVOIDED_COUNT:
+            restriction = describe_rule(router.graph, edge, rule)
+            avoided[key] = AvoidedRestriction(**dict(restriction), extra_min=extra_min)
+    return list(avoided.values())
+
+
+def find_blocking_restriction(router: Router, sources: Seeds, targets: Seeds) -> Restriction | None:
+    """Return the first of the most severe restrictions that lie between sources and targets."""
+    path = router.find_path(FEWEST_OBSTACLES, sources, targets)
+    if path is None:
+        return None
+    return _describe_worst_obstacle(router, path.states)
+
+
+def _describe_worst_obstacle(router: Router, states: IntArray) -> Restriction | None:
+    edges = router.table.state_edges[states[router.profile.flags[states] & OBSTACLES != 0]]
+    if not len(edges):
+        return None
+    edge_rules = list_edge_rules(router.context, router.vehicle, edges)
+    position, rule, _ = max(edge_rules, key=lambda edge_rule: edge_rule.fit)
+    return describe_rule(router.graph, int(edges[position]), rule)

@@ -1,0 +1,123 @@
+"""Applies the scorer's rules for one vehicle to every state and turn."""
+
+from threading import Lock
+
+import numpy as np
+from cachetools import LRUCache
+
+from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.road_graph.network import RoadClass
+from largo.routing import costs
+from largo.routing.costs import Profile
+from largo.routing.durations import compute_speed_shares
+from largo.routing.search_graph import SearchGraph
+from largo.routing.turn_table import FORWARD, list_edge_states
+from largo.schemas import Preferences, VehicleDimensions
+from largo.scoring.context import ScoringContext
+from largo.scoring.corners import Corners, compute_corner_fit, find_u_turn_edges
+from largo.scoring.fit import compute_edge_fit
+from largo.scoring.segment_score import MAX_SCORE, compute_search_scores
+
+CACHED_PROFILE_COUNT = 10
+# With less than this beside the vehicle, by a mapped or measured width, a road is confined.
+CONFINED_MARGIN_M = 1.0
+# A route's mean score hides a short tight section, so the search weighs one more heavily.
+TIGHT_DISCOMFORT_FACTOR = 4
+
+
+class ProfileCache:
+    """Thread-safe. Holds the most recently used profiles of one scoring context."""
+
+    def __init__(
+        self, search_graph: SearchGraph, context: ScoringContext, corners: Corners
+    ) -> None:
+        self._search_graph = search_graph
+        self._context = context
+        self._corners = corners
+        self._profiles: LRUCache[tuple[VehicleDimensions, Preferences], Profile]
+        self._profiles = LRUCache(CACHED_PROFILE_COUNT)
+        self._lock = Lock()
+
+    def get_profile(self, vehicle: VehicleDimensions, preferences: Preferences) -> Profile:
+        key = (vehicle, preferences.model_copy(update={"max_extra_min": 0}))
+        with self._lock:
+            profile = self._profiles.get(key)
+        if profile is None:
+            profile = self._build_profile(vehicle, preferences)
+            with self._lock:
+                self._profiles[key] = profile
+        return profile
+
+    def _build_profile(self, vehicle: VehicleDimensions, preferences: Preferences) -> Profile:
+        search_graph, context = self._search_graph, self._context
+        edges = search_graph.table.state_edges.astype(np.intp)
+        segments = edges >> 1
+        durations_s = search_graph.min_durations_s / compute_speed_shares(context, vehicle)
+        flags = _compute_edge_flags(context, vehicle)[edges].astype(np.uint16)
+        limited = search_graph.local_limit_states
+        flags[limited[flags[limited] & costs.DESTINATION_ONLY != 0]] |= costs.LOCAL_LIMIT
+        return Profile(
+            flags=flags,
+            durations_s=durations_s[segments],
+            discomforts_m=_compute_discomforts_m(context, vehicle, preferences)[segments],
+            turn_kinds=self._classify_turns(vehicle),
+            turn_delays_s=search_graph.turn_delays_s,
+        )
+
+    def _classify_turns(self, vehicle: VehicleDimensions) -> IntArray:
+        table = self._search_graph.table
+        corner_fit = compute_corner_fit(self._corners, vehicle)
+        kinds: IntArray = np.maximum(
+            self._search_graph.turn_kinds, corner_fit.is_tight * np.uint8(costs.TIGHT_TURN)
+        )
+        kinds[corner_fit.is_marginal] = costs.MARGINAL_TURN
+        u_turns = np.flatnonzero(kinds == costs.U_TURN)
+        from_edges = table.state_edges[table.neighbours[FORWARD][u_turns]] ^ 1
+        can_turn = find_u_turn_edges(self._context, vehicle)[from_edges]
+        kinds[u_turns[~can_turn]] = costs.IMPOSSIBLE_TURN
+        return kinds
+
+
+def avoid_segments(search_graph: SearchGraph, profile: Profile, segment_ids: list[str]) -> Profile:
+    """Return profile with the segments marked AVOIDED. An unknown id is ignored."""
+    found = map(search_graph.graph.find_segment, segment_ids)
+    edges = [2 * segment + side for segment in found if segment is not None for side in (0, 1)]
+    if not edges:
+        return profile
+    _, states = list_edge_states(search_graph.table, np.array(edges))
+    flags = profile.flags.copy()
+    flags[states] |= costs.AVOIDED
+    return profile._replace(flags=flags)
+
+
+def _compute_edge_flags(context: ScoringContext, vehicle: VehicleDimensions) -> IntArray:
+    segments = context.graph.segments
+    fit = compute_edge_fit(context, vehicle)
+    gaps_m = np.fmin(segments.mapped_width_m, segments.clearance_m)
+    segment_flags = _combine_flags(
+        (costs.MINOR_ROAD, segments.road_class > int(RoadClass.TERTIARY)),
+        (costs.CONFINED, gaps_m < vehicle.width_mirrors_m + CONFINED_MARGIN_M),
+    )
+    return np.column_stack([segment_flags, segment_flags]).ravel() | _combine_flags(
+        (costs.BLOCKED, fit.is_blocked),
+        (costs.BARRIER, fit.has_barrier),
+        (costs.CLOSED, fit.is_closed),
+        (costs.MARGINAL, fit.is_marginal),
+        (costs.DESTINATION_ONLY, fit.is_destination_only),
+    )
+
+
+def _combine_flags(*terms: tuple[int, BoolArray]) -> IntArray:
+    flags = np.zeros(len(terms[0][1]), dtype=np.uint8)
+    for flag, is_set in terms:
+        flags |= is_set * np.uint8(flag)
+    return flags
+
+
+def _compute_discomforts_m(
+    context: ScoringContext, vehicle: VehicleDimensions, preferences: Preferences
+) -> FloatArray:
+    scores = compute_search_scores(context, vehicle, preferences)
+    discomforts_m = context.graph.segments.length_m * (1 - scores / MAX_SCORE)
+    discomforts_m[scores < context.model.tight_score] *= TIGHT_DISCOMFORT_FACTOR
+    return np.asarray(discomforts_m, dtype=np.float32)

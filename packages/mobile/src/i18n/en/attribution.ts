@@ -1,0 +1,5 @@
+export const attribution = {
+  mapbox: '© Mapbox',
+  openStreetMap: '© OpenStreetMap',
+  improveMap: 'Improve this map',
+} as const;

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useVehicles } from '../hooks/useVehicles';
+import { GuidanceScreen } from '../screens/GuidanceScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { VehicleFormScreen } from '../screens/VehicleFormScreen';
@@ -27,6 +28,11 @@ export function AppNavigator() {
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="Preferences" component={PreferencesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Guidance"
+              component={GuidanceScreen}
+              options={{ gestureEnabled: false }}
+            />
           </Stack.Group>
         ) : (
           <Stack.Screen name="VehicleSetup" component={VehicleSetupScreen} />

@@ -1,11 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ActiveTrip } from '../services/guidance/tripLog';
+
 export type RootStackParamList = {
   VehicleSetup: undefined;
   VehicleForm: { vehicleId: string } | undefined;
   Vehicles: undefined;
   Preferences: undefined;
   Settings: undefined;
+  Guidance: ActiveTrip;
   Map: { areaName?: string } | undefined;
 };
 

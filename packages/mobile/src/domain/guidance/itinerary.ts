@@ -3,6 +3,9 @@ import { clamp } from '../clamp';
 import type { Place } from '../place';
 import type { ScoredRoute } from '../routes/scoredRoute';
 
+/** Nearer than this, the destination is in sight of the vehicle. */
+const MIN_WALK_M = 25;
+
 /** Sums over the driven parts of one or more routes. */
 export interface DrivenTotals {
   distanceM: number;
@@ -87,7 +90,11 @@ export function summarizeTrip(itinerary: Itinerary): TripSummary {
 export function getWalk({
   arrivalPoint,
 }: Pick<Itinerary, 'arrivalPoint'>): ArrivalPoint | null {
-  return arrivalPoint?.kind === 'destination' ? null : arrivalPoint;
+  const hasWalk =
+    arrivalPoint !== null &&
+    arrivalPoint.kind !== 'destination' &&
+    arrivalPoint.walkDistanceM >= MIN_WALK_M;
+  return hasWalk ? arrivalPoint : null;
 }
 
 function addDrivenPart(

@@ -37,7 +37,7 @@ export interface GuidanceDependencies {
   profile: DrivingProfile;
   language: Language;
   notification: { title: string; text: string };
-  speakPrompt: (prompt: Prompt, itinerary: Itinerary) => void;
+  speakPrompt: (prompt: Prompt, itinerary: Itinerary) => Promise<void>;
 }
 
 /**
@@ -160,7 +160,10 @@ export class GuidanceController {
 
   private applyUpdate({ drive, prompts }: DriveUpdate): void {
     const { tripLog, speakPrompt } = this.dependencies;
-    prompts.forEach(prompt => speakPrompt(prompt, drive.itinerary));
+    // Speech can fail, as during a phone call. The screen still guides.
+    void Promise.allSettled(
+      prompts.map(prompt => speakPrompt(prompt, drive.itinerary))
+    );
     if (drive.guidance.hasArrived) {
       tripLog.closeTrip(drive.trip, 'finished');
       this.stop();

@@ -21,16 +21,11 @@ export interface ActiveTrip {
   itinerary: Itinerary;
 }
 
-interface TripLogListeners {
-  onTripEnd: (trip: Trip) => void;
-  onSaveError: () => void;
-}
-
 /** The stored trips, of which at most one is open, and that one's itinerary. */
 export class TripLog {
   constructor(
     private readonly store: RecordStore,
-    private readonly listeners: TripLogListeners
+    private readonly onTripEnd: (trip: Trip) => void
   ) {}
 
   openTrip({ trip, itinerary }: ActiveTrip): void {
@@ -54,14 +49,14 @@ export class TripLog {
   }
 
   saveItinerary(itinerary: Itinerary): void {
-    saveItinerary(this.store, itinerary).catch(this.listeners.onSaveError);
+    saveItinerary(this.store, itinerary).catch(this.store.onSaveError);
   }
 
   closeTrip(trip: Trip, state: 'finished' | 'abandoned'): void {
     const closedTrip = { ...trip, state, endedAt: new Date().toISOString() };
     this.saveTrip(closedTrip);
-    removeItinerary(this.store).catch(this.listeners.onSaveError);
-    this.listeners.onTripEnd(closedTrip);
+    removeItinerary(this.store).catch(this.store.onSaveError);
+    this.onTripEnd(closedTrip);
   }
 
   /** Abandons `trip` and resolves to null if it is stale or has no route. */

@@ -25,7 +25,7 @@ export class RecordStore {
   private constructor(
     private readonly keyValueStore: KeyValueStore,
     private readonly loadedTexts: Map<string, string | null>,
-    private readonly onSaveError: () => void
+    readonly onSaveError: () => void
   ) {}
 
   /** Rejects if any read fails, so that no default overwrites a stored value. */

@@ -1,0 +1,99 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../context/ServicesContext';
+import { getDriveStatus } from '../../domain/guidance/driveStatus';
+import type { Itinerary } from '../../domain/guidance/itinerary';
+import type { GuidanceCamera } from '../../hooks/guidance/useGuidanceCamera';
+import type { DriveSnapshot } from '../../services/guidance/guidanceController';
+import type { MapLine, MapPadding } from '../../services/mapView';
+import { useTheme } from '../../theme/useTheme';
+import {
+  buildInactiveLines,
+  buildRouteLines,
+  buildWalkLine,
+} from '../map/routeLines';
+import {
+  buildEndMarkers,
+  buildRouteCallout,
+  buildStreetCallout,
+  buildVehicleMarker,
+} from './guidanceMarkers';
+
+/** The interval between fixes, so that the camera never stands still. */
+const CAMERA_DURATION_MS = 1000;
+/** The vehicle's distance above the panel, in points. */
+const VEHICLE_OFFSET = 125;
+
+interface GuidanceMapProps {
+  drive: DriveSnapshot;
+  guidanceCamera: GuidanceCamera;
+  panelHeight: number;
+}
+
+export function GuidanceMap({
+  drive,
+  guidanceCamera,
+  panelHeight,
+}: GuidanceMapProps): ReactElement {
+  const { t } = useTranslation('guidance');
+  const { MapView } = useServices();
+  const { guidance, itinerary } = drive;
+  const status = getDriveStatus(drive);
+  const lines = useRouteLines(itinerary, status === 'rerouting');
+  const padding = useMapPadding(panelHeight, guidance.hasArrived);
+  const isMotionReduced = useReducedMotion();
+  const markers = [
+    ...buildEndMarkers(itinerary),
+    status === 'following' ? buildStreetCallout(guidance) : null,
+    status === 'rerouting'
+      ? buildRouteCallout(guidance, t('previousRoute'))
+      : null,
+    buildVehicleMarker(drive, guidanceCamera.isFollowing),
+  ];
+  return (
+    <MapView
+      camera={guidanceCamera.camera}
+      cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
+      padding={padding}
+      lines={lines}
+      markers={markers.filter(marker => marker !== null)}
+      onUserPan={guidanceCamera.stopFollowing}
+    />
+  );
+}
+
+/** Depends on no fix, so that the map does not redraw the polylines for one. */
+function useRouteLines(
+  { route, arrivalPoint }: Itinerary,
+  isSuperseded: boolean
+): MapLine[] {
+  const theme = useTheme();
+  return useMemo(() => {
+    if (isSuperseded) {
+      return buildInactiveLines(
+        'previous',
+        route.candidate.geometry,
+        'guidance',
+        theme
+      );
+    }
+    const lines = buildRouteLines(route, 'guidance', theme);
+    const walkGeometry = arrivalPoint?.walkGeometry;
+    return walkGeometry
+      ? [...lines, buildWalkLine(walkGeometry, theme)]
+      : lines;
+  }, [route, arrivalPoint, isSuperseded, theme]);
+}
+
+/** While driving, the padded area is a band whose centre is the vehicle. */
+function useMapPadding(panelHeight: number, hasArrived: boolean): MapPadding {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bandTop = height - panelHeight - 2 * VEHICLE_OFFSET;
+  const top = hasArrived ? insets.top : Math.max(insets.top, bandTop);
+  return { top, right: 0, bottom: panelHeight, left: 0 };
+}

@@ -1,0 +1,32 @@
+// Units are written out, because speech engines misread abbreviations.
+export const voice = {
+  metres: '{{value}} metres',
+  kilometres_one: '1 kilometre',
+  kilometres_other: '{{value}} kilometres',
+  advanceNotice: 'In {{distance}}, {{instruction}}',
+  continue: 'Continue for {{distance}}',
+  joinRoute: 'Head to the route, {{distance}} away',
+  turnAround: 'Turn around where there is room',
+  rerouting: 'Rerouting',
+  rerouteFailed: {
+    unreachable: 'Can’t get a new route without a connection. Trying again',
+    noRoute: 'No other route fits your vehicle from here. Trying again',
+  },
+  longerWalk: 'The new route ends with a walk of {{distance}}',
+  arrival: 'You have arrived at {{destination}}',
+  arrivalWithWalk: 'Park here, then walk {{distance}} to {{destination}}',
+  hazardAhead: 'Caution in {{distance}}: {{hazards}}',
+  hazardHere: 'Caution: {{hazards}}',
+  hazardSeparator: ', then ',
+  hazardWidth: '{{hazard}}, down to {{width}} metres',
+  hazardGradient: '{{hazard}}, {{percent}} per cent',
+  hazardSeries: {
+    narrow: 'narrow stretches for {{distance}}',
+    narrow_marginal: 'very narrow stretches for {{distance}}',
+    hairpin: 'hairpins for {{distance}}',
+    hairpin_marginal: 'very tight hairpins for {{distance}}',
+    tight_bend: 'tight bends for {{distance}}',
+    tight_bend_marginal: 'very tight bends for {{distance}}',
+    steep: 'steep stretches for {{distance}}',
+  },
+} as const;

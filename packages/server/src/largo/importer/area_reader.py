@@ -1,12 +1,13 @@
 """Collects the footprints, zones and car parks of an extract from ways and relations."""
 
+import numpy as np
 import shapely
 from osmium import InvalidLocationError, osm
 from osmium.geom import ALL, WKBFactory
 from shapely.geometry.base import BaseGeometry
 
 from largo.importer.extract import Bounds, Extract, Zone
-from largo.importer.osm_source import OsmSource
+from largo.importer.osm_source import OsmSource, read_tags
 from largo.importer.tags.areas import (
     is_footprint,
     is_public_car_park,
@@ -34,7 +35,7 @@ class AreaReader:
 
     def add_node(self, node: osm.Node) -> None:
         if node.tags.get("amenity") == "parking" and node.location.valid():
-            self._add_car_park(dict(node.tags), shapely.Point(node.lon, node.lat))
+            self._add_car_park(read_tags(node), shapely.Point(node.lon, node.lat))
 
     def add_way(self, way: osm.Way) -> None:
         if len(way.nodes) < _MIN_RING_SIZE or not way.is_closed():
@@ -43,7 +44,7 @@ class AreaReader:
         if is_footprint({key: tags[key] for key in _FOOTPRINT_KEYS if key in tags}):
             self._add_footprint_outline(way)
         if "boundary" in tags or tags.get("amenity") == "parking":
-            self._add_zone_or_car_park(dict(tags), [read_line(way)])
+            self._add_zone_or_car_park(read_tags(way), [read_line(way)])
 
     def add_relation(self, tags: Tags, relation: osm.Relation) -> None:
         is_area = tags.get("type") in {"multipolygon", "boundary"}
@@ -77,7 +78,7 @@ class AreaReader:
         outlines = shapely.from_wkb(self._footprint_outlines)
         coordinates, indices = shapely.get_coordinates(outlines, return_index=True)
         rings = shapely.linearrings(coordinates, indices=indices)
-        self._extract.footprints.extend(shapely.polygons(rings))
+        self._extract.footprints.extend(np.asarray(shapely.polygons(rings)))
         self._footprint_outlines.clear()
 
     def _add_zone_or_car_park(self, tags: Tags, lines: list[shapely.LineString]) -> None:

@@ -16,10 +16,9 @@ def project_geometries(
     geometries: Sequence[BaseGeometry], projection: MetricProjection
 ) -> NDArray[np.object_]:
     """Convert geometries from degrees to metres."""
-    return shapely.transform(
-        np.array(geometries, dtype=object),
-        lambda degrees: projection.project_vertices(degrees * MICRODEGREES_PER_DEGREE),
-    )
+    array = np.array(geometries, dtype=object)
+    points = projection.project_vertices(shapely.get_coordinates(array) * MICRODEGREES_PER_DEGREE)
+    return shapely.set_coordinates(array, points)
 
 
 class FootprintIndex:

@@ -69,7 +69,9 @@ class _Profile:
         sources = np.select([has_before == has_after, has_before], [indices, before], after)
         is_anchor = is_valid | ~(has_before | has_after)
         anchors = np.where(is_valid, values, 0)[is_anchor]
-        return np.interp(self.chainages_m[sources], self.chainages_m[is_anchor], anchors)
+        chainages_m = self.chainages_m
+        filled: FloatArray = np.interp(chainages_m[sources], chainages_m[is_anchor], anchors)
+        return filled
 
 
 def _compute_slopes(

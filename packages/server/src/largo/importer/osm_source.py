@@ -1,7 +1,7 @@
 """Filtered passes over one OSM file, in any element order."""
 
 from collections.abc import Iterable, Iterator
-from datetime import date, datetime
+from itertools import islice
 from pathlib import Path
 from typing import cast
 
@@ -12,6 +12,11 @@ from osmium.filter import IdFilter, KeyFilter
 from largo.importer.osm_file import open_osm_file
 
 
+def read_tags(element: osm.Node | osm.Way | osm.Relation) -> dict[str, str]:
+    # Exhausting the iterator throws a C++ exception, which costs more than reading the tags.
+    return dict(islice(element.tags, len(element.tags)))
+
+
 class OsmSource:
     """Ways have node locations once iterate_nodes has been exhausted."""
 
@@ -20,11 +25,6 @@ class OsmSource:
         self._thread_pool = osmium.io.ThreadPool()
         self._locator = osmium.NodeLocationsForWays(osmium.index.create_map("sparse_mem_array"))
         self._locator.ignore_errors()
-
-    def read_header_date(self) -> date | None:
-        header = osmium.FileProcessor(self._file, thread_pool=self._thread_pool).header
-        timestamp = header.get("osmosis_replication_timestamp")
-        return datetime.fromisoformat(timestamp).date() if timestamp else None
 
     def iterate_nodes(self, keys: Iterable[str]) -> Iterator[osm.Node]:
         """Index the location of every node, and yield the nodes that have one of keys."""

@@ -43,7 +43,7 @@ class SegmentGraph:
     @cached_property
     def edge_start_node(self) -> IntArray:
         ends = np.column_stack([self.offsets[:-1], self.offsets[1:] - 1])
-        return self.node_indices[ends.ravel()]
+        return self.node_indices.take(ends.ravel())
 
     @cached_property
     def is_edge_allowed(self) -> BoolArray:
@@ -56,7 +56,9 @@ class SegmentGraph:
 
     @cached_property
     def is_off_ground(self) -> BoolArray:
-        return self.get_column("is_bridge", bool) | self.get_column("is_tunnel", bool)
+        is_bridge: BoolArray = self.get_column("is_bridge", bool)
+        is_tunnel: BoolArray = self.get_column("is_tunnel", bool)
+        return is_bridge | is_tunnel
 
     @cached_property
     def edge_pairs(self) -> tuple[IntArray, IntArray]:

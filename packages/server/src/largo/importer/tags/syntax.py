@@ -22,6 +22,8 @@ class Clause(NamedTuple):
 
 def parse_conditional(text: str) -> list[Clause]:
     """Split "no @ (Mo-Fr; Su); destination @ wet". A clause without "@" has an empty condition."""
+    if not text:
+        return []
     clauses = []
     pending = ""
     for part in _CLAUSE_SEPARATOR.split(text):

@@ -126,7 +126,8 @@ def _estimate_width_m(
     width_m = defaults.one_way_width_m if is_one_way else defaults.two_way_width_m
     if lane_count is not None:
         width_m = max(lane_count * defaults.lane_width_m, SINGLE_LANE_WIDTH_M)
-    if is_set(tags, "narrow") or tags.get("width") == "narrow" or tags.get("service") == "alley":
+    is_narrow = is_set(tags, "narrow") or tags.get("width", "").lower() == "narrow"
+    if is_narrow or tags.get("service") == "alley":
         return min(width_m, SINGLE_LANE_WIDTH_M)
     return width_m
 

@@ -1,0 +1,34 @@
+"""Creates and migrates the development database, and seeds it if it has no roads."""
+
+from dev.database import create_database
+from dev.sample.region import write_sample
+from largo.cli.database import begin_update
+from largo.cli.errors import exit_on_error
+from largo.db.active_release import get_active_version
+from largo.db.engine import begin_session, open_engine
+from largo.settings import Settings
+from largo.updates.roads import RoadSources, import_roads
+
+
+def has_roads(settings: Settings) -> bool:
+    with open_engine(settings.database_url) as engine, begin_session(engine) as session:
+        return get_active_version(session) is not None
+
+
+def import_sample(settings: Settings) -> None:
+    print("Generating and importing the sample towns...", flush=True)
+    files = write_sample(settings.data_directory / "sample")
+    sources = RoadSources([files.extract_path], files.elevation_paths, is_sample=True)
+    with begin_update(settings) as session:
+        import_roads(session, sources)
+
+
+def prepare_database(settings: Settings) -> None:
+    create_database(settings.database_url)
+    if not has_roads(settings):
+        import_sample(settings)
+
+
+if __name__ == "__main__":
+    with exit_on_error():
+        prepare_database(Settings())

@@ -2,6 +2,12 @@
 
 from largo.road_graph.network import PlaceKind
 
+FULL_WEIGHT = 1.0
+COMMON_WORD_WEIGHT = 0.4
+# Low, so that the right street without the house number beats a similar street that has it.
+NUMBER_WEIGHT = 0.25
+FILLER_WEIGHT = 0.05
+
 
 def _parse_words(text: str) -> frozenset[str]:
     return frozenset(text.split())
@@ -11,8 +17,13 @@ def _parse_words(text: str) -> frozenset[str]:
 FILLER_WORDS = _parse_words(
     """a ad agli ai al all alla alle allo and d da dal dall dalla de degli dei del dell della delle
     dello dels di e ed el gli i il in l la le les lo near of sul sulla the vicino
-    civico italia italy n no nr provincia sicilia sicily snc"""
+    civico n no nr provincia snc"""
 )
+REGION_WORDS = _parse_words("italia italy sicilia sicily")
+MONTHS = _parse_words(
+    "gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre"
+)
+SAINT_WORDS = _parse_words("s san sant santa santo santi st saint ss")
 STREET_TYPES = _parse_words(
     """avinguda calle carrer contrada corso cortile discesa largo localita lungomare passeig piazza
     piazzale piazzetta placa road ronco salita square strada street traversa triq via viale vico
@@ -46,7 +57,6 @@ CONTRACTIONS = {
 }
 
 _EQUIVALENTS = """
-    s san sant santa santo santi st saint ss
     ss santissima santissimo
     ss statale
     sp provinciale
@@ -83,14 +93,17 @@ _ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
 
 
 def get_word_weight(word: str) -> float:
-    """Return how much word says about which place is meant, up to 1."""
+    """Return how much word says about which place is meant."""
     if word in FILLER_WORDS:
-        return 0.05
-    return 0.4 if word in GENERIC_WORDS or len(word) == 1 else 1.0
+        return FILLER_WEIGHT
+    if word.isdigit():
+        return NUMBER_WEIGHT
+    is_common = word in GENERIC_WORDS or word in SAINT_WORDS or len(word) == 1
+    return COMMON_WORD_WEIGHT if is_common else FULL_WEIGHT
 
 
 def _build_synonyms() -> dict[str, set[str]]:
-    groups = [line.split() for line in _EQUIVALENTS.splitlines()]
+    groups = [list(SAINT_WORDS), *(line.split() for line in _EQUIVALENTS.splitlines())]
     for number, words in enumerate(_NUMBER_WORDS.split(), start=1):
         numeral = "x" * (number // 10) + _ROMAN_UNITS[number % 10]
         groups.append([str(number), numeral, *words.split("/")])

@@ -52,8 +52,11 @@ class PlaceIndex:
         self.name_weights = np.array(weights, dtype=np.float32)[self.name_ids]
 
         numbers, self.house_number_ids = _intern_values(entry.house_number for entry in entries)
-        self.house_numbers = WordIndex([list_house_numbers(number) for number in numbers])
-        self.house_number_digits = WordIndex([split_words(number) for number in numbers])
+        parsed_numbers = [list_house_numbers(number) for number in numbers]
+        self.house_numbers = WordIndex([map("".join, parsed) for parsed in parsed_numbers])
+        self.house_number_digits = WordIndex(
+            [[number.digits for number in parsed] for parsed in parsed_numbers]
+        )
 
         self._localities, self.locality_ids = _intern_values(entry.locality for entry in entries)
         self.localities = _index_names(

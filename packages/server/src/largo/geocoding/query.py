@@ -2,8 +2,18 @@
 
 import re
 from dataclasses import dataclass, replace
+from typing import NamedTuple
 
-from largo.geocoding.lexicon import get_word_weight
+from largo.geocoding.lexicon import (
+    FILLER_WEIGHT,
+    FILLER_WORDS,
+    FULL_WEIGHT,
+    GENERIC_WORDS,
+    MONTHS,
+    NUMBER_WEIGHT,
+    REGION_WORDS,
+    get_word_weight,
+)
 from largo.geocoding.words import WORD_PATTERN, fold_text
 
 MAX_TERM_COUNT = 16
@@ -14,6 +24,13 @@ _POSTCODE_PATTERN = re.compile(r"\b\d{5}\b")
 # "69", "69a", "69/A" or "69 a".
 _HOUSE_NUMBER_PATTERN = re.compile(r"(\d+)(?:\s*/?\s*([a-z]|bis)\b(?!'))?")
 
+_JOINED_STREET_TYPE_PATTERN = re.compile(r"\b(corso|piazza|vicolo|via)(?=[a-z]{4})")
+
+
+class HouseNumber(NamedTuple):
+    digits: str
+    letter: str
+
 
 @dataclass(frozen=True)
 class Term:
@@ -23,32 +40,47 @@ class Term:
     is_prefix: bool
     # A place that does not match the term is no result.
     is_required: bool
-    # For a number, its reading as a house number, with any letter that follows.
-    house_number: str | None
+    house_number: HouseNumber | None = None
 
 
 def parse_query(query: str) -> list[Term]:
     text = _POSTCODE_PATTERN.sub(" ", fold_text(query))
     matches = list(WORD_PATTERN.finditer(text))[:MAX_TERM_COUNT]
-    terms = [_build_term(match, is_last=match is matches[-1]) for match in matches]
+    words = [None, *(match[0] for match in matches), None]
+    terms = list(map(_build_term, matches, words[:-2], words[2:]))
     if not any(term.is_required for term in terms):
         return [replace(term, is_required=term.house_number is None) for term in terms]
     return terms
 
 
-def list_house_numbers(text: str) -> list[str]:
-    """Return the house numbers in text such as "12/A" or "3-5", written as a Term has them."""
-    return [digits + letter for digits, letter in _HOUSE_NUMBER_PATTERN.findall(text.casefold())]
+def separate_street_types(query: str) -> str | None:
+    """Return "via roma" for "viaroma", or None if no word of query starts with a street type."""
+    text, count = _JOINED_STREET_TYPE_PATTERN.subn(r"\1 ", fold_text(query))
+    return text if count else None
 
 
-def _build_term(match: re.Match[str], is_last: bool) -> Term:
+def list_house_numbers(text: str) -> list[HouseNumber]:
+    """Return the house numbers in text such as "12/A" or "3-5"."""
+    matches = map(_HOUSE_NUMBER_PATTERN.search, re.split("[-,;]", text.casefold()))
+    return [HouseNumber(*match.groups("")) for match in matches if match]
+
+
+def _build_term(match: re.Match[str], previous_word: str | None, next_word: str | None) -> Term:
     word, text = match[0], match.string
-    number = _HOUSE_NUMBER_PATTERN.match(text, match.start())
-    weight = 1.0 if number else get_word_weight(word)
+    if number := _HOUSE_NUMBER_PATTERN.match(text, match.start()):
+        is_date = next_word in MONTHS
+        house_number = None if is_date else HouseNumber(*number.groups(""))
+        return Term(
+            word, NUMBER_WEIGHT, is_prefix=False, is_required=is_date, house_number=house_number
+        )
+
+    weight = get_word_weight(word)
+    # "Italia" names the place in "Piazza Italia", and adds nothing to "Enna, Italia".
+    if word in REGION_WORDS and previous_word and previous_word not in GENERIC_WORDS | FILLER_WORDS:
+        weight = FILLER_WEIGHT
     return Term(
-        word=word,
-        weight=weight,
-        is_prefix=not number and (is_last or len(word) == 1 or text.startswith(".", match.end())),
-        is_required=not number and weight == 1 and len(word) >= MIN_REQUIRED_LENGTH,
-        house_number="".join(number.groups("")) if number else None,
+        word,
+        weight,
+        is_prefix=next_word is None or len(word) == 1 or text.startswith(".", match.end()),
+        is_required=weight == FULL_WEIGHT and len(word) >= MIN_REQUIRED_LENGTH,
     )

@@ -5,6 +5,7 @@ import math
 import numpy as np
 
 from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.geocoding.lexicon import FULL_WEIGHT, GENERIC_WORDS
 from largo.geocoding.place_index import KIND_CODES, PlaceIndex
 from largo.geocoding.query import Term
 from largo.geocoding.term_match import TermMatch
@@ -23,20 +24,24 @@ KIND_BONUSES = {
     PlaceKind.HOTEL: 0.02,
     PlaceKind.CAR_PARK: 0.02,
 }
+# For the kind that the query names, as "hotel" does.
+NAMED_KIND_BONUS = 0.2
 # Per factor of ten in the number of a town's entries, and in kilometres from the bias location.
 TOWN_SIZE_BONUS = 0.1
 DISTANCE_PENALTY = 0.1
 
 # An entry whose relevance is this far under the best is noise.
 MAX_RELEVANCE_GAP = 0.3
-MIN_PARTIAL_MATCH_COVERAGE = 0.75
+WHOLE_NAME_COVERAGE = 0.75
 KILOMETRES_PER_DEGREE = 111.2
 
 _BONUS_BY_KIND_CODE = np.array([KIND_BONUSES.get(kind, 0.0) for kind in KIND_CODES])
 
 
 def rank_entries(index: PlaceIndex, terms: list[Term], bias: Position | None) -> IntArray:
-    """Return the matching entries, the best first. terms must not be empty."""
+    """Return the matching entries, the best first."""
+    if not terms:
+        return np.empty(0, dtype=np.intp)
     matches = [TermMatch(index, term) for term in terms]
     entries = _find_full_matches(index, matches)
     if len(entries) == 0:
@@ -46,15 +51,14 @@ def rank_entries(index: PlaceIndex, terms: list[Term], bias: Position | None) ->
     relevances = weights @ [match.rate_entries(entries) for match in matches] / weights.sum()
     is_relevant = relevances >= relevances.max(initial=0) - MAX_RELEVANCE_GAP
     entries = entries[is_relevant]
-    ranks = (
+    ranks: FloatArray = (
         relevances[is_relevant]
         + NAME_COVERAGE_BONUS * _compute_name_coverage(index, matches, entries)
-        + _BONUS_BY_KIND_CODE[index.kind_codes[entries]]
-        + TOWN_SIZE_BONUS * np.log10(1 + index.town_sizes[entries])
+        + _compute_kind_bonuses(index, matches, entries)
     )
     if bias is not None:
         ranks -= DISTANCE_PENALTY * np.log10(1 + _estimate_distances_km(index, entries, bias))
-    return entries.take(np.argsort(-ranks, kind="stable"))
+    return entries[np.argsort(-ranks, kind="stable")]
 
 
 def _find_full_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
@@ -63,7 +67,7 @@ def _find_full_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
     for match in matches:
         if match.term.is_required:
             entries = entries.compress(match.rate_entries(entries) > 0)
-    return entries[_is_identified(matches, entries)]
+    return entries[_is_identified(index, matches, entries)]
 
 
 def _find_partial_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
@@ -73,7 +77,7 @@ def _find_partial_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArr
     name may be another town, so only an entry with no town may lack it.
     """
     entries = _list_eligible_entries(index, matches)
-    entries = entries[_compute_name_coverage(index, matches, entries) >= MIN_PARTIAL_MATCH_COVERAGE]
+    entries = entries[_compute_name_coverage(index, matches, entries) >= WHOLE_NAME_COVERAGE]
     is_missing = np.array(
         [(match.rate_entries(entries) == 0) & match.term.is_required for match in matches]
     )
@@ -96,12 +100,12 @@ def _list_eligible_entries(index: PlaceIndex, matches: list[TermMatch]) -> IntAr
     return np.flatnonzero(is_eligible)
 
 
-def _is_identified(matches: list[TermMatch], entries: IntArray) -> BoolArray:
+def _is_identified(index: PlaceIndex, matches: list[TermMatch], entries: IntArray) -> BoolArray:
     """False where the query names only the locality, and so would match all that lies in it."""
-    is_identified = np.zeros(len(entries), dtype=np.bool_)
+    is_identified = _compute_name_coverage(index, matches, entries) >= WHOLE_NAME_COVERAGE
     for match in matches:
         is_identified |= match.rate_kinds(entries) > 0
-        if match.term.is_required or match.term.weight == 1:
+        if match.term.is_required or match.term.weight == FULL_WEIGHT:
             is_identified |= match.rate_names(entries) > 0
     return is_identified
 
@@ -113,6 +117,20 @@ def _compute_name_coverage(
     matched_weights = sum(match.term.weight * match.rate_names(entries) for match in matches)
     coverage: FloatArray = matched_weights / np.maximum(index.name_weights[entries], 1e-6)
     return coverage.clip(0, 1)
+
+
+def _compute_kind_bonuses(
+    index: PlaceIndex, matches: list[TermMatch], entries: IntArray
+) -> FloatArray:
+    """A town's size counts only if the query asks for no street, hotel or such in it."""
+    bonuses: FloatArray = _BONUS_BY_KIND_CODE[index.kind_codes[entries]]
+    town_sizes = index.town_sizes[entries]
+    for match in matches:
+        if match.term.word in GENERIC_WORDS:
+            bonuses += NAMED_KIND_BONUS * match.rate_kinds(entries)
+            town_sizes[match.rate_entries(entries) == 0] = 0
+    bonuses += TOWN_SIZE_BONUS * np.log10(1 + town_sizes)
+    return bonuses
 
 
 def _estimate_distances_km(index: PlaceIndex, entries: IntArray, origin: Position) -> FloatArray:

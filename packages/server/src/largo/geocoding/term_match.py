@@ -10,7 +10,7 @@ from largo.geocoding.word_index import EXACT_QUALITY, PREFIX_QUALITY
 
 # Another village of the municipality, or the coverage area, counts less than the place's own.
 SURROUNDINGS_FACTOR = 0.75
-KIND_QUALITY = 0.9375
+KIND_QUALITY = 0.95
 
 
 class TermMatch:
@@ -40,8 +40,9 @@ class TermMatch:
         index = self._index
         qualities = np.zeros(index.house_numbers.text_count, dtype=np.float32)
         if self.term.house_number:
-            qualities[index.house_number_digits.find_texts(self.term.word)] = PREFIX_QUALITY
-            qualities[index.house_numbers.find_texts(self.term.house_number)] = EXACT_QUALITY
+            digits, letter = self.term.house_number
+            qualities[index.house_number_digits.find_texts(digits)] = PREFIX_QUALITY
+            qualities[index.house_numbers.find_texts(digits + letter)] = EXACT_QUALITY
         return qualities[index.house_number_ids[entries]]
 
     def rate_entries(self, entries: IntArray) -> FloatArray:

@@ -15,9 +15,9 @@ from largo.geocoding.query import Term
 
 # How well a word of a text matches a term.
 EXACT_QUALITY = 1.0
-SYNONYM_QUALITY = 0.96875
-PREFIX_QUALITY = 0.8125
-TYPO_QUALITY = 0.625
+SYNONYM_QUALITY = 0.97
+PREFIX_QUALITY = 0.8
+TYPO_QUALITY = 0.6
 
 MIN_TYPO_LENGTH = 4
 _LAST_CHARACTER = "\U0010ffff"
@@ -66,7 +66,7 @@ class WordIndex:
     def _list_similar_words(self, term: Term) -> list[str]:
         """Return the words, and for a prefix that starts no word their starts, one typo away."""
         length = len(term.word)
-        if term.house_number or length + 1 < MIN_TYPO_LENGTH:
+        if term.word.isdigit() or length + 1 < MIN_TYPO_LENGTH:
             return []
         lengths = range(length - 1 if length >= MIN_TYPO_LENGTH else length + 1, length + 2)
         words = list(chain.from_iterable(self._words_by_length.get(size, ()) for size in lengths))

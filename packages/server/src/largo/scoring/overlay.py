@@ -1,5 +1,6 @@
 """The roads of the covered towns in a viewport, by score band, for the map."""
 
+from heapq import nlargest
 from typing import NamedTuple
 
 import numpy as np
@@ -23,7 +24,7 @@ SOLID_BANDS: tuple[Band, ...] = ("good", "fair")
 BAND_WEIGHTS: dict[Band, float] = {"blocked": 10, "tight": 4, "fair": 2, "good": 2, "unknown": 0.5}
 
 
-class _Stroke(NamedTuple):
+class _BandStroke(NamedTuple):
     importance: float
     band: Band
     edges: IntArray
@@ -34,20 +35,18 @@ def build_overlay(context: ScoringContext, request: RoadsRequest) -> RoadsRespon
     graph, bounds = context.graph, request.bounds
     segments = _select_segments(context, bounds)
     strokes = [
-        _Stroke(BAND_WEIGHTS[band] * graph.segments.length_m[edges >> 1].sum(), band, edges)
+        _BandStroke(BAND_WEIGHTS[band] * stroke.length_m, band, stroke.edges)
         for band, in_band in _classify_segments(context, request, segments).items()
-        for edges in merge_segments(graph, segments[in_band], may_retrace=band in SOLID_BANDS)
+        for stroke in merge_segments(graph, segments[in_band], may_retrace=band in SOLID_BANDS)
     ]
-    strokes.sort(key=lambda stroke: -stroke.importance)
+    strokes = nlargest(MAX_POLYLINE_COUNT, strokes, key=lambda stroke: stroke.importance)
 
     span_deg = max(bounds.east - bounds.west, bounds.north - bounds.south)
     cell_microdegrees = max(int(span_deg * MICRODEGREES_PER_DEGREE / GRID_CELL_COUNT), 1)
+    lines = build_stroke_vertices(graph, [stroke.edges for stroke in strokes], cell_microdegrees)
     roads = [
-        OverlayRoad(
-            geometry=encode_polyline(build_stroke_vertices(graph, edges, cell_microdegrees)),
-            band=band,
-        )
-        for _, band, edges in strokes[:MAX_POLYLINE_COUNT]
+        OverlayRoad(geometry=encode_polyline(vertices), band=stroke.band)
+        for stroke, vertices in zip(strokes, lines, strict=True)
     ]
     return RoadsResponse(roads=roads, model_version=context.model_version)
 

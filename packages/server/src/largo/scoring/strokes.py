@@ -10,6 +10,12 @@ from largo.road_graph.graph import RoadGraph
 from largo.road_graph.ranges import compute_offsets, expand_ranges
 
 
+class Stroke(NamedTuple):
+    # Consecutive edges.
+    edges: IntArray
+    length_m: float
+
+
 class _Subgraph(NamedTuple):
     """Edges and junctions are numbered locally. Edge `e ^ 1` is the reverse of `e`."""
 
@@ -18,8 +24,8 @@ class _Subgraph(NamedTuple):
     outgoing_edges: IntArray
 
 
-def merge_segments(graph: RoadGraph, segments: IntArray, may_retrace: bool) -> list[IntArray]:
-    """Return strokes, each an array of consecutive edges, that together cover segments.
+def merge_segments(graph: RoadGraph, segments: IntArray, may_retrace: bool) -> list[Stroke]:
+    """Return strokes that together cover segments.
 
     With may_retrace, a stroke returns from each dead end, so connected segments form one stroke.
     Without it, each segment appears once.
@@ -35,21 +41,30 @@ def merge_segments(graph: RoadGraph, segments: IntArray, may_retrace: bool) -> l
     # Some stroke must end at each junction of odd degree, so starting there wastes none.
     roots = np.argsort(degrees % 2 == 0, kind="stable")
     walk, stroke_starts = _walk_depth_first(subgraph, roots, may_retrace)
-    return np.split(edges[walk], stroke_starts[1:])
+    lengths_m = np.add.reduceat(graph.segments.length_m[edges[walk] >> 1], stroke_starts)
+    return list(map(Stroke, np.split(edges[walk], stroke_starts[1:]), lengths_m.tolist()))
 
 
-def build_stroke_vertices(graph: RoadGraph, edges: IntArray, cell_microdegrees: int) -> IntArray:
-    """Return the vertices of a stroke, less those in the same grid cell as the one before."""
-    offsets = graph.network.vertex_offsets
+def build_stroke_vertices(
+    graph: RoadGraph, strokes: list[IntArray], cell_microdegrees: int
+) -> list[IntArray]:
+    """Return the vertices of each stroke, less those in the same grid cell as the one before."""
+    if not strokes:
+        return []
+    edges, offsets = np.concatenate(strokes), graph.network.vertex_offsets
     firsts, lasts = offsets[edges >> 1], offsets[(edges >> 1) + 1] - 1
     # A reversed edge is a range of negated indices, which ascends while the indices descend.
-    _, signed_indices = expand_ranges(
+    edge_numbers, signed_indices = expand_ranges(
         np.where(edges & 1, -lasts, firsts), np.where(edges & 1, -firsts, lasts) + 1
     )
-    vertices: IntArray = graph.network.vertices[np.abs(signed_indices)]
-    cell_changes = np.diff(vertices[:-1] // cell_microdegrees, axis=0)
-    is_new_cell = (cell_changes[:, 0] | cell_changes[:, 1]) != 0
-    return vertices.compress(np.concatenate([[True], is_new_cell, [True]]), axis=0)
+    vertices = graph.network.vertices.take(np.abs(signed_indices), axis=0)
+    stroke_ends = edge_numbers.searchsorted(np.cumsum([len(stroke) for stroke in strokes]))
+
+    cell_changes = np.diff(vertices // cell_microdegrees, axis=0)
+    is_kept = np.append(True, (cell_changes[:, 0] | cell_changes[:, 1]) != 0)
+    is_kept[stroke_ends - 1] = is_kept[stroke_ends[:-1]] = True
+    kept = np.flatnonzero(is_kept)
+    return np.split(vertices.take(kept, axis=0), kept.searchsorted(stroke_ends[:-1]))
 
 
 @njit(nogil=True, cache=True)

@@ -71,7 +71,7 @@ def list_names(tags: Tags) -> list[str]:
 def format_address(tags: Tags) -> str | None:
     """Return the street and the house number. The number is all that follows the last space."""
     street = " ".join((tags.get("addr:street") or tags.get("addr:place", "")).split())
-    house_number = re.sub(r"(?<=\d)\s+(?=\d)", "/", tags.get("addr:housenumber", ""))
+    house_number = re.sub(r"(?<=\d)\s+(?=\d)", ",", tags.get("addr:housenumber", ""))
     house_number = "".join(house_number.split())
     return f"{street} {house_number}" if street and house_number else None
 

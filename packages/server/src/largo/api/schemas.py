@@ -10,7 +10,7 @@ class CoverageResponse(ApiModel):
     areas: list[CoverageArea]
     model_version: str
     dataset_date: AwareDatetime
-    """When the road data was imported."""
+    """The date that the extracts state, or else the time of the import."""
     is_sample: bool
     """True for generated roads, which must not be used for driving."""
 

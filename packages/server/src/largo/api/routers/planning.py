@@ -1,46 +1,53 @@
-"""Endpoints that are answered from memory."""
+"""Endpoints that are answered from memory, without PostgreSQL or Redis."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Response
 
-from largo.api.dependencies import CurrentSnapshot
-from largo.api.schemas import CoverageResponse, VersionMessage
+from largo.api.dependencies import CurrentSnapshot, Pool, limit_request_rate
+from largo.api.errors import describe_errors
+from largo.api.schemas import CoverageResponse
+from largo.geocoding import search
 from largo.geocoding.schemas import GeocodeRequest, GeocodeResponse
 from largo.routing.schemas import RoutesRequest, RoutesResponse
+from largo.scoring import overlay, route_score
 from largo.scoring.schemas import RoadsRequest, RoadsResponse, ScoreRequest, ScoreResponse
 
-router = APIRouter(tags=["planning"])
+router = APIRouter(
+    tags=["planning"],
+    dependencies=[Depends(limit_request_rate)],
+    responses=describe_errors(400, 413, 429, 503),
+)
 
 
-@router.post("/routes")
-def plan_routes(request: RoutesRequest, snapshot: CurrentSnapshot) -> RoutesResponse:
-    return snapshot.plan_routes(request)
+@router.post("/routes", response_model=RoutesResponse)
+async def plan_routes(request: RoutesRequest, snapshot: CurrentSnapshot, pool: Pool) -> Response:
+    """Find candidate routes that the vehicle can drive."""
+    return await pool.compute_response(snapshot.planner.plan_routes, request)
 
 
-@router.post("/score")
-def score_routes(request: ScoreRequest, snapshot: CurrentSnapshot) -> ScoreResponse:
-    return snapshot.score_routes(request)
+@router.post("/score", response_model=ScoreResponse)
+async def score_routes(request: ScoreRequest, snapshot: CurrentSnapshot, pool: Pool) -> Response:
+    """Score each geometry for the vehicle."""
+    return await pool.compute_response(route_score.score_routes, snapshot.context, request)
 
 
-@router.post("/geocode")
-def search_places(request: GeocodeRequest, snapshot: CurrentSnapshot) -> GeocodeResponse:
-    return snapshot.search_places(request)
+@router.post("/geocode", response_model=GeocodeResponse)
+async def search_places(request: GeocodeRequest, snapshot: CurrentSnapshot, pool: Pool) -> Response:
+    """Find the places that match typed text."""
+    return await pool.compute_response(search.search_places, snapshot.place_index, request)
 
 
-@router.post("/roads")
-def list_roads(request: RoadsRequest, snapshot: CurrentSnapshot) -> RoadsResponse:
-    return snapshot.list_roads(request)
+@router.post("/roads", response_model=RoadsResponse)
+async def list_roads(request: RoadsRequest, snapshot: CurrentSnapshot, pool: Pool) -> Response:
+    """List the covered roads inside a box, each with its score band."""
+    return await pool.compute_response(overlay.build_overlay, snapshot.context, request)
 
 
 @router.get("/coverage")
 async def get_coverage(snapshot: CurrentSnapshot) -> CoverageResponse:
+    """List the areas that have detailed road data."""
     return CoverageResponse(
         areas=snapshot.coverage_areas,
         model_version=snapshot.model_version,
-        dataset_date=snapshot.dataset_date,
-        is_sample=snapshot.is_sample,
+        dataset_date=snapshot.dataset.data_timestamp,
+        is_sample=snapshot.dataset.is_sample,
     )
-
-
-@router.get("/health")
-async def get_health(snapshot: CurrentSnapshot) -> VersionMessage:
-    return VersionMessage(model_version=snapshot.model_version)

@@ -1,25 +1,50 @@
-"""Endpoints that store or delete an install's data."""
+"""Endpoints that store or delete an install's data. Each commits before it answers."""
 
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, HTTPException, Path, status
+from fastapi import APIRouter, BackgroundTasks, Depends, Path, Response, status
 
+from largo.api.dependencies import AddressBucket, AppResources, limit_request_rate
+from largo.api.errors import describe_errors
+from largo.db.engine import begin_session
+from largo.jobs.queue import TaskName, enqueue_task
+from largo.sharing.deletion import request_deletion
+from largo.sharing.records import store_report, store_trip
 from largo.sharing.schemas import ReportRequest, TripRequest
 
-router = APIRouter(tags=["sharing"])
+router = APIRouter(
+    tags=["sharing"],
+    dependencies=[Depends(limit_request_rate)],
+    default_response_class=Response,
+    responses=describe_errors(400, 413, 429, 503),
+)
 
 
-@router.post("/reports", status_code=status.HTTP_204_NO_CONTENT)
-def submit_report(report: ReportRequest) -> None:
-    raise HTTPException(status.HTTP_503_SERVICE_UNAVAILABLE)
+@router.post("/reports", status_code=status.HTTP_204_NO_CONTENT, responses=describe_errors(410))
+def submit_report(report: ReportRequest, resources: AppResources, bucket: AddressBucket) -> None:
+    """Store a report. A repeated id changes nothing."""
+    resources.record_limiter.count_record(report.install_id, bucket)
+    with begin_session(resources.engine) as session:
+        store_report(session, report)
 
 
-@router.post("/trips", status_code=status.HTTP_204_NO_CONTENT)
-def submit_trip(trip: TripRequest) -> None:
-    raise HTTPException(status.HTTP_503_SERVICE_UNAVAILABLE)
+@router.post("/trips", status_code=status.HTTP_204_NO_CONTENT, responses=describe_errors(410))
+def submit_trip(trip: TripRequest, resources: AppResources, bucket: AddressBucket) -> None:
+    """Store a trip. A repeated id updates the trip until it has ended."""
+    resources.record_limiter.count_record(trip.install_id, bucket)
+    with begin_session(resources.engine) as session:
+        store_trip(session, trip)
 
 
 @router.delete("/installs/{installId}", status_code=status.HTTP_202_ACCEPTED)
-def delete_install(install_id: Annotated[UUID, Path(alias="installId")]) -> None:
-    raise HTTPException(status.HTTP_503_SERVICE_UNAVAILABLE)
+def delete_install(
+    install_id: Annotated[UUID, Path(alias="installId")],
+    resources: AppResources,
+    background_tasks: BackgroundTasks,
+) -> None:
+    """Record a request to delete the install's reports and trips."""
+    with begin_session(resources.engine) as session:
+        request_deletion(session, install_id)
+    background_tasks.add_task(resources.record_limiter.forget_install, install_id)
+    background_tasks.add_task(enqueue_task, resources.celery, TaskName.CLEAR_INSTALLS)

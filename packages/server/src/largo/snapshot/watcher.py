@@ -1,0 +1,78 @@
+"""Keeps the snapshot of one API process current."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import anyio
+from sqlalchemy import Engine
+
+from largo.db.engine import CONNECTION_ERRORS, describe_connection_error
+from largo.notifications import listen_for_releases
+from largo.settings import Settings
+from largo.snapshot.loading import Snapshot, load_snapshot
+
+logger = logging.getLogger(__name__)
+
+
+class SnapshotWatcher:
+    """Loads each new snapshot in a thread, while requests continue on the previous one."""
+
+    def __init__(self, settings: Settings, engine: Engine) -> None:
+        self.snapshot: Snapshot | None = None
+        self._settings = settings
+        self._engine = engine
+        self._is_refresh_due = asyncio.Event()
+        self._has_new_version = asyncio.Event()
+        self._is_failing = False
+
+    @asynccontextmanager
+    async def watch_database(self) -> AsyncIterator[None]:
+        """Load the first snapshot, then refresh it in the background until the block ends."""
+        await self._refresh_snapshot()
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(self._poll_database)
+            tasks.start_soon(listen_for_releases, self._settings, self._is_refresh_due.set)
+            yield
+            tasks.cancel_scope.cancel()
+
+    async def iterate_versions(self) -> AsyncIterator[str]:
+        """Yield the current model version, if there is one, and then each new one."""
+        sent_version = None
+        while True:
+            if self.snapshot is not None and self.snapshot.model_version != sent_version:
+                sent_version = self.snapshot.model_version
+                yield sent_version
+            else:
+                await self._has_new_version.wait()
+
+    async def _poll_database(self) -> None:
+        while True:
+            with anyio.move_on_after(self._settings.poll_interval_s):
+                await self._is_refresh_due.wait()
+            self._is_refresh_due.clear()
+            await self._refresh_snapshot()
+
+    async def _refresh_snapshot(self) -> None:
+        try:
+            snapshot = await asyncio.to_thread(load_snapshot, self._engine, self.snapshot)
+        except Exception as error:
+            # Whatever the cause, the previous snapshot keeps serving and the next poll retries.
+            self._log_first_failure(error)
+            return
+        self._is_failing = False
+        previous, self.snapshot = self.snapshot, snapshot
+        if snapshot is not None and (previous is None or previous.version != snapshot.version):
+            logger.info("Serving model version %s", snapshot.model_version)
+            self._has_new_version.set()
+            self._has_new_version = asyncio.Event()
+
+    def _log_first_failure(self, error: Exception) -> None:
+        if self._is_failing:
+            return
+        self._is_failing = True
+        if isinstance(error, CONNECTION_ERRORS):
+            logger.warning(describe_connection_error(error))
+        else:
+            logger.error("Cannot load the active release", exc_info=error)

@@ -50,7 +50,7 @@ def rank_entries(index: PlaceIndex, terms: list[Term], bias: Position | None) ->
     weights = np.array([term.weight for term in terms])
     relevances = weights @ [match.rate_entries(entries) for match in matches] / weights.sum()
     is_relevant = relevances >= relevances.max(initial=0) - MAX_RELEVANCE_GAP
-    entries = entries[is_relevant]
+    entries = entries.compress(is_relevant)
     ranks: FloatArray = (
         relevances[is_relevant]
         + NAME_COVERAGE_BONUS * _compute_name_coverage(index, matches, entries)

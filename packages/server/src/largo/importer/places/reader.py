@@ -11,7 +11,7 @@ from osmium import osm
 from shapely.geometry.base import BaseGeometry
 
 from largo.importer.area_reader import assemble_area, read_line
-from largo.importer.osm_source import OsmSource
+from largo.importer.osm_source import OsmSource, read_tags
 from largo.importer.places.tags import (
     classify_place,
     format_address,
@@ -55,13 +55,13 @@ class PlaceReader:
         source = OsmSource(path)
         for node in source.iterate_nodes(_PLACE_KEYS):
             if (location := node.location).valid():
-                self._add_features(f"n{node.id}", dict(node.tags), location.lon, location.lat)
+                self._add_features(f"n{node.id}", read_tags(node), location.lon, location.lat)
         for way in source.iterate_ways(_PLACE_KEYS):
             self._read_way(way)
         self._read_relations(source)
 
     def _read_way(self, way: osm.Way) -> None:
-        tags = dict(way.tags)
+        tags = read_tags(way)
         if is_municipality(tags):
             self._add_municipality(tags, [read_line(way)])
         position = _locate_way(way.nodes, is_road="highway" in tags and tags.get("area") != "yes")
@@ -72,7 +72,7 @@ class PlaceReader:
         areas = []
         for relation in source.iterate_relations():
             if relation.tags.get("type") in {"multipolygon", "boundary"}:
-                tags = dict(relation.tags)
+                tags = read_tags(relation)
                 is_place = "name" in tags and classify_place(tags)
                 if is_place or is_municipality(tags) or format_address(tags):
                     way_ids = [member.ref for member in relation.members if member.type == "w"]

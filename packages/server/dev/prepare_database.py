@@ -17,7 +17,7 @@ def has_roads(settings: Settings) -> bool:
 
 def import_sample(settings: Settings) -> None:
     print("Generating and importing the sample towns...", flush=True)
-    files = write_sample(settings.data_directory / "sample")
+    files = write_sample(settings.sources_directory / "sample")
     sources = RoadSources([files.extract_path], files.elevation_paths, is_sample=True)
     with begin_update(settings) as session:
         import_roads(session, sources)

@@ -86,7 +86,7 @@ def add_switchback_road(frame: TownFrame) -> None:
 
 def add_weak_bridge(frame: TownFrame) -> None:
     points = interpolate_curve([BRIDGE_JUNCTION, (-270, -660), (-450, -560), CAMPSITE_JUNCTION])
-    tags = {"highway": "unclassified", "name": "Via Ponte Vecchio", "width": "5"}
+    tags = {"highway": "tertiary", "name": "Via Ponte Vecchio", "width": "6"}
     add_road_with_bridge(frame, points, tags, max_weight_t="3")
 
 

@@ -17,7 +17,7 @@ ROW_STREETS = [
     ("Corso Umberto", 6.4),
     ("Via del Convento", 3.5),
     ("Vicolo dei Tintori", 2.1),
-    ("Via Teatro Greco", 3.9),
+    ("Via Teatro Greco", 5.4),
 ]
 COLUMN_STREETS = [
     ("Via dei Mulini", 5.4),
@@ -25,9 +25,9 @@ COLUMN_STREETS = [
     ("Vicolo del Castello", 2.1),
     ("Via Sant'Agata", 2.6),
     ("Ronco delle Rose", 2.6),
-    ("Via Roma", 3.3),
+    ("Via Roma", 3.5),
     ("Via del Ginnasio", 2.6),
-    ("Via San Nicolò", 4.8),
+    ("Via San Nicolò", 4.4),
     ("Vicolo del Pozzo", 2.1),
     ("Via dei Cappuccini", 3.6),
     ("Via della Libertà", 5.6),

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from './src/components/AppProviders';
+import { LocationProvider } from './src/context/LocationContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/services';
@@ -13,7 +14,9 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <AppProviders>
-            <AppNavigator />
+            <LocationProvider>
+              <AppNavigator />
+            </LocationProvider>
           </AppProviders>
         </ServicesProvider>
       </SafeAreaProvider>

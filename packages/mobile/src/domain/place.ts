@@ -11,15 +11,6 @@ export interface RecentPlace extends Place {
   lastUsedAt: string;
 }
 
-export const CURRENT_LOCATION = 'currentLocation';
-
-export type TripEndpoint = Place | typeof CURRENT_LOCATION;
-
-export interface TripEndpoints {
-  origin: TripEndpoint;
-  destination: TripEndpoint;
-}
-
 export function createPointPlace({ lat, lng }: Position, label: string): Place {
   const id = `point:${lat.toFixed(5)},${lng.toFixed(5)}`;
   return { id, label, lat, lng, kind: 'coordinates', town: null };

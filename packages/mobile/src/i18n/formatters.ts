@@ -1,3 +1,4 @@
+import { roundToMinutes } from '../domain/duration';
 import { getLanguage } from './language';
 
 export interface Formatters {
@@ -42,8 +43,7 @@ function createDecimalFormatter(
 }
 
 function formatDuration(durationS: number): string {
-  const totalMinutes =
-    durationS > 0 ? Math.max(1, Math.round(durationS / 60)) : 0;
+  const totalMinutes = roundToMinutes(durationS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) {

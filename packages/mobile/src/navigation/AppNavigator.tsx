@@ -2,8 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useVehicles } from '../hooks/useVehicles';
+import { ComparisonScreen } from '../screens/ComparisonScreen';
 import { GuidanceScreen } from '../screens/GuidanceScreen';
+import { MapScreen } from '../screens/MapScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { VehicleFormScreen } from '../screens/VehicleFormScreen';
 import { VehicleSetupScreen } from '../screens/VehicleSetupScreen';
@@ -25,6 +28,17 @@ export function AppNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasVehicle ? (
           <Stack.Group>
+            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen
+              name="Search"
+              component={SearchScreen}
+              options={{ presentation: 'transparentModal', animation: 'fade' }}
+            />
+            <Stack.Screen
+              name="Comparison"
+              component={ComparisonScreen}
+              options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="Preferences" component={PreferencesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

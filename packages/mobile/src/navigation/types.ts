@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EndpointName, TripEndpoints } from '../domain/tripEndpoints';
 import type { ActiveTrip } from '../services/guidance/tripLog';
 
 export type RootStackParamList = {
@@ -10,6 +11,8 @@ export type RootStackParamList = {
   Settings: undefined;
   Guidance: ActiveTrip;
   Map: { areaName?: string } | undefined;
+  Search: { endpointName: EndpointName; endpoints?: Partial<TripEndpoints> };
+  Comparison: TripEndpoints;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CURRENT_LOCATION } from '../../domain/place';
+import { CURRENT_LOCATION } from '../../domain/tripEndpoints';
 import { isNoLargerThan } from '../../domain/routes/vehicleFit';
 import { useInterruptedTrip } from '../../hooks/guidance/useInterruptedTrip';
 import { useTripLog } from '../../hooks/guidance/useTripLog';

@@ -38,8 +38,7 @@ export function buildCalloutMarker(
   callout: CalloutContent
 ): MapMarker {
   return {
-    // The id covers the appearance, so that a native marker is redrawn with it.
-    id: `callout-${callout.variant}-${side}-${callout.text}`,
+    id: `callout-${callout.text}`,
     coordinate,
     anchor: CALLOUT_ANCHORS[side],
     content: <Callout {...callout} side={side} />,

@@ -18,7 +18,7 @@ export const CALLOUT_ANCHORS: Record<CalloutSide, Point> = {
 };
 const SIDES = Object.keys(CALLOUT_ANCHORS) as CalloutSide[];
 
-// Screen geometry is in points, from the centre of the viewport.
+// Screen geometry is in points, from the top left of the viewport.
 interface Point {
   x: number;
   y: number;
@@ -40,23 +40,32 @@ export interface CalloutScene {
   routes: { geometry: LngLat[]; calloutSize: Size }[];
   /** Markers that no callout may cover. */
   obstacles: { coordinate: LngLat; anchor: Point; size: Size }[];
-  /** The camera fits `bounds` into `fittedSize`, centred in `visibleSize`. */
+  /** The camera fits `bounds` into the viewport, less `margin`. */
   bounds: Bounds;
-  fittedSize: Size;
-  visibleSize: Size;
+  viewportSize: Size;
+  margin: Record<CalloutSide, number>;
 }
 
-function createProjection({ bounds, fittedSize }: CalloutScene) {
+function createProjection({
+  bounds,
+  viewportSize,
+  margin,
+}: CalloutScene): (coordinate: LngLat) => Point {
+  const width = viewportSize.width - margin.left - margin.right;
+  const height = viewportSize.height - margin.top - margin.bottom;
   const { west, south, east, north } = bounds;
   const center: LngLat = [(west + east) / 2, (south + north) / 2];
   const [halfWidthM, halfHeightM] = getOffsetM(center, [east, north]);
   const pointsPerMetre = Math.min(
-    fittedSize.width / Math.max(1, 2 * halfWidthM),
-    fittedSize.height / Math.max(1, 2 * halfHeightM)
+    width / Math.max(1, 2 * halfWidthM),
+    height / Math.max(1, 2 * halfHeightM)
   );
   return (coordinate: LngLat): Point => {
     const [eastM, northM] = getOffsetM(center, coordinate);
-    return { x: eastM * pointsPerMetre, y: -northM * pointsPerMetre };
+    return {
+      x: margin.left + width / 2 + eastM * pointsPerMetre,
+      y: margin.top + height / 2 - northM * pointsPerMetre,
+    };
   };
 }
 
@@ -117,11 +126,7 @@ export function layOutCallouts(scene: CalloutScene): CalloutPosition[] {
   const samplesByRoute = scene.routes.map(route => sampleLine(route.geometry));
   const pointsByRoute = samplesByRoute.map(samples => samples.map(project));
   const allPoints = pointsByRoute.flat();
-  const viewport = getRectangle(
-    { x: 0, y: 0 },
-    { x: 0.5, y: 0.5 },
-    scene.visibleSize
-  );
+  const viewport = { x: 0, y: 0, ...scene.viewportSize };
   const occupiedBoxes = scene.obstacles.map(({ coordinate, anchor, size }) =>
     getRectangle(project(coordinate), anchor, size)
   );

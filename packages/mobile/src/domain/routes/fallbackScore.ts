@@ -8,7 +8,7 @@ import type {
 import { measureLine } from '../geo';
 import type { ScoredPlan } from './scoredRoute';
 
-const UNKNOWN_SEGMENT_SCORE = 35;
+export const UNKNOWN_SEGMENT_SCORE = 35;
 
 function buildUnknownSegment(
   { segmentId, fromIdx, toIdx, streetName }: CandidateSegment,

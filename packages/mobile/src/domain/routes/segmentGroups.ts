@@ -1,13 +1,17 @@
-import type { ScoredSegment } from '../apiTypes';
+import type { LngLat, ScoredSegment } from '../apiTypes';
+import type { ScoredRoute } from './scoredRoute';
 
 /** Consecutive segments of a route. */
-export interface SegmentGroup {
+export interface RoadStretch {
   fromIdx: number;
   toIdx: number;
+  worstSegment: ScoredSegment;
+}
+
+export interface SegmentGroup extends RoadStretch {
   /** From the start of the route to the start of the group. */
   startM: number;
   lengthM: number;
-  worstSegment: ScoredSegment;
 }
 
 /** Sorts the worst first: blocked, lowest score, most reasons, narrowest. */
@@ -46,4 +50,16 @@ export function groupSegments(
 
 export function sumLengthsM(items: { lengthM: number }[]): number {
   return items.reduce((totalM, { lengthM }) => totalM + lengthM, 0);
+}
+
+/** Returns two points or more, even when `fromIdx` equals `toIdx`. */
+export function getStretchPoints(
+  { candidate: { geometry } }: ScoredRoute,
+  { fromIdx, toIdx }: RoadStretch
+): LngLat[] {
+  return [
+    geometry[fromIdx],
+    ...geometry.slice(fromIdx + 1, toIdx),
+    geometry[toIdx],
+  ];
 }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../theme/metrics';
+
+export const ROUTE_CARD_HEIGHT = 288;
+
+/** Three equal columns or, with large text, a stack. */
+export function CardRow({
+  children,
+}: {
+  children: ReactElement[];
+}): ReactElement {
+  const isStacked = useIsLargeText();
+  return (
+    <View role="radiogroup" style={[styles.cards, !isStacked && styles.row]}>
+      {children.map(card => (
+        <View key={card.key} style={!isStacked && styles.column}>
+          {card}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.xs },
+  row: { flexDirection: 'row', minHeight: ROUTE_CARD_HEIGHT },
+  column: { flex: 1 },
+});

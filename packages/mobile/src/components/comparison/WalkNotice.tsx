@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ArrivalPoint } from '../../domain/apiTypes';
+import { useVehicleNoun } from '../../hooks/planning/useVehicleNoun';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { ParkingIcon } from '../map/ParkingIcon';
+import { AppText } from '../ui/AppText';
+import { IconDisc } from '../ui/IconDisc';
+import { RichText } from '../ui/RichText';
+import { Touchable } from '../ui/Touchable';
+
+interface WalkNoticeProps {
+  walk: ArrivalPoint;
+  onPress: () => void;
+}
+
+export function WalkNotice({
+  walk: { kind, name, walkDistanceM },
+  onPress,
+}: WalkNoticeProps): ReactElement {
+  const { t } = useTranslation('comparison');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const vehicle = useVehicleNoun();
+  const distance = useFormatters().formatDistance(walkDistanceM);
+  const stop = kind === 'car_park' ? 'carPark' : 'road';
+  return (
+    <Touchable
+      accessibilityHint={t('walk.hint')}
+      style={styles.notice}
+      onPress={onPress}
+    >
+      <IconDisc
+        icon={ParkingIcon}
+        color={colors.onPrimary}
+        backgroundColor={colors.primary}
+      />
+      <View style={styles.text}>
+        <AppText variant="label">{t('walk.title', { vehicle })}</AppText>
+        <RichText variant="footnote">
+          {name === null
+            ? t(`walk.unnamed.${stop}`, { distance })
+            : t(`walk.${stop}`, { name, distance })}
+        </RichText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radii.notice,
+    backgroundColor: colors.primaryTint,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,127 @@
+import type { comparison as english } from '../en/comparison';
+import type { Translation } from '../translation';
+
+export const comparison: Translation<typeof english> = {
+  kind: { fastest: 'Veloce', comfort: 'Comfort', main: 'Principali' },
+  vehicleNoun: {
+    car: 'la tua auto',
+    van: 'il tuo furgone',
+    motorhome: 'il tuo camper',
+  },
+  swap: 'Inverti partenza e destinazione',
+  preferences: 'Preferenze',
+  locating: 'Cerchiamo la tua posizione…',
+  planning: 'Cerchiamo strade per {{vehicle}}…',
+  joinInstruction: 'Segui il percorso',
+  detailedData: 'Dati dettagliati',
+  unnamedRoad: 'Strada senza nome',
+  confidence: { high: 'Dati affidabili', low: 'Dati incerti' },
+  card: {
+    quickest: 'Il più rapido',
+    sameTime: 'Stesso tempo',
+    sameAs: 'Come {{kind}}',
+    guess: 'Stima',
+    tight: '<b>{{length}}</b> stretti',
+    assumed: '{{length}} presunti: senza\u00a0dati',
+    marginal: 'Passi appena',
+    why: 'Perché questo?',
+    whyLabel: 'Perché questo? {{kind}}',
+    start: 'Avvia',
+    startLabel: 'Avvia {{kind}}',
+    noLegalRoute: 'Nessun percorso consentito al tuo veicolo',
+    excluded: 'Escluso',
+  },
+  exceeded: {
+    width: 'Troppo stretto',
+    height: 'Troppo basso',
+    weight: 'Limite di peso',
+  },
+  restriction: {
+    legal: {
+      width: 'Larghezza max {{value}}',
+      height: 'Altezza max {{value}}',
+      weight: 'Peso max {{value}}',
+      length: 'Lunghezza max {{value}}',
+    },
+    mapped: {
+      width: 'Larghezza {{value}}, da mappa',
+      height: 'Altezza {{value}}, da mappa',
+    },
+    measured: '{{value}} tra gli edifici',
+    assumed: 'Senza cartello: stimiamo {{value}}',
+    unreadable: {
+      access: 'Regola di accesso non chiara: “{{value}}”',
+      width: 'Limite di larghezza non chiaro: “{{value}}”',
+      height: 'Limite di altezza non chiaro: “{{value}}”',
+      weight: 'Limite di peso non chiaro: “{{value}}”',
+      length: 'Limite di lunghezza non chiaro: “{{value}}”',
+    },
+    closure: {
+      access: 'Chiusa al traffico ordinario',
+      zone: 'Zona a traffico limitato (ZTL)',
+      barrier: 'Chiusa da una barriera',
+      motorhome: 'Vietata ai camper',
+    },
+    yours: 'Il tuo: {{value}}',
+  },
+  notice: {
+    mostlyUnknown: '<b>È una stima.</b> Qui molte strade sono senza dati.',
+    partlyUnknown: '<b>È una stima.</b> Qui alcune strade sono senza dati.',
+    cached:
+      '<b>È una stima.</b> Questo è un percorso salvato: senza connessione ogni strada conta come sconosciuta.',
+    unscored:
+      '<b>È una stima.</b> I dati non rispondono e ogni strada conta come sconosciuta. Tocca per riprovare.',
+    marginal_road:
+      '<b>Passi appena.</b> Non c’è una via più facile: vai piano e controlla i punti più stretti.',
+    leaves_closed_zone:
+      '<b>Sei in una zona ad accesso limitato.</b> Il percorso ne esce per la via più breve.',
+    blocked_road:
+      '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei è chiusa per {{vehicle}}.',
+    disconnected_road:
+      '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei non ha uscite per {{vehicle}}.',
+    off_road:
+      '<b>Si parte a {{distance}} da qui,</b> dalla strada adatta più vicina.',
+    joinStreet: 'Raggiungi {{street}}.',
+  },
+  walk: {
+    title: 'Con {{vehicle}} non arrivi fin lì.',
+    carPark: 'Sosta a <b>{{name}}</b>, poi {{distance}} a piedi.',
+    road: 'Fermati in <b>{{name}}</b>, poi {{distance}} a piedi.',
+    unnamed: {
+      carPark: 'Usa il <b>parcheggio</b> vicino, poi {{distance}} a piedi.',
+      road: 'Fermati a fine percorso, poi {{distance}} a piedi.',
+    },
+    hint: 'Mostra sulla mappa il tratto a piedi',
+  },
+  problem: {
+    offline: {
+      title: 'Serve una connessione',
+      text: 'Sei offline e per questo viaggio non c’è un percorso salvato. Riconnettiti e riprova.',
+    },
+    serverError: {
+      title: 'Serve una connessione',
+      text: 'Il server di Largo non risponde e per questo viaggio non c’è un percorso salvato.',
+    },
+    noLocation: {
+      title: 'Da dove parti?',
+      text: 'La tua posizione non è disponibile. Scrivi un luogo.',
+    },
+    origin_outside_region: {
+      title: 'La partenza è fuori mappa',
+      text: 'Lì Largo non ha ancora strade. Scegli una partenza più vicina alla destinazione.',
+    },
+    destination_outside_region: {
+      title: 'Questo luogo è fuori mappa',
+      text: 'Lì Largo non ha ancora strade. Scegli un’altra destinazione.',
+    },
+    blocked: {
+      title: 'Nessun percorso consentito al tuo veicolo',
+      text: 'Ogni strada per arrivarci è chiusa o troppo piccola per {{vehicle}}.',
+    },
+    not_connected: {
+      title: 'Nessuna strada collega questi luoghi',
+      text: 'Largo non calcola le tratte in traghetto. Scegli una meta raggiungibile su strada.',
+    },
+    change: { origin: 'Cambia partenza', destination: 'Cambia destinazione' },
+  },
+};

@@ -23,6 +23,11 @@ REGION_WORDS = _parse_words("italia italy sicilia sicily")
 MONTHS = _parse_words(
     "gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre"
 )
+GIVEN_NAMES = _parse_words(
+    """alcide aldo alessandro andrea antonio armando benedetto camillo carlo cesare cristoforo
+    domenico enrico filippo francesco gabriele gaetano galileo giacomo giorgio giosue giovanni
+    giuseppe guglielmo luigi mario michele nicola nino paolo pietro salvatore silvio ugo vincenzo"""
+)
 SAINT_WORDS = _parse_words("s san sant santa santo santi st saint ss")
 STREET_TYPES = _parse_words(
     """avinguda calle carrer contrada corso cortile discesa largo localita lungomare passeig piazza
@@ -37,7 +42,8 @@ KIND_WORDS = {
     PlaceKind.CAR_PARK: _parse_words("parcheggio parcheggi parking"),
     PlaceKind.TOWN: _parse_words("center centre centro"),
 }
-GENERIC_WORDS = STREET_TYPES.union(*KIND_WORDS.values())
+ALL_KIND_WORDS = frozenset[str]().union(*KIND_WORDS.values())
+GENERIC_WORDS = STREET_TYPES | ALL_KIND_WORDS
 
 # Regular expressions for contractions, which are not prefixes of the words that they stand for.
 CONTRACTIONS = {

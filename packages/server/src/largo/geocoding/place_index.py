@@ -63,7 +63,8 @@ class PlaceIndex:
             [town, *districts] for town, districts, _ in self._localities
         )
         self.surroundings = _index_surroundings(places, self._localities)
-        self.has_town = np.array([bool(town) for town, _, _ in self._localities])[self.locality_ids]
+        towns = [locality.town for locality in self._localities]
+        self.has_town = np.array(towns, dtype=np.bool_)[self.locality_ids]
         self.town_sizes = _count_town_entries(entries)
 
     def get_town(self, entry: int) -> str | None:

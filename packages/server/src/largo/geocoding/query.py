@@ -5,10 +5,12 @@ from dataclasses import dataclass, replace
 from typing import NamedTuple
 
 from largo.geocoding.lexicon import (
+    ALL_KIND_WORDS,
     FILLER_WEIGHT,
     FILLER_WORDS,
     FULL_WEIGHT,
     GENERIC_WORDS,
+    GIVEN_NAMES,
     MONTHS,
     NUMBER_WEIGHT,
     REGION_WORDS,
@@ -25,6 +27,8 @@ _POSTCODE_PATTERN = re.compile(r"\b\d{5}\b")
 _HOUSE_NUMBER_PATTERN = re.compile(r"(\d+)(?:\s*/?\s*([a-z]|bis)\b(?!'))?")
 
 _JOINED_STREET_TYPE_PATTERN = re.compile(r"\b(corso|piazza|vicolo|via)(?=[a-z]{4})")
+
+_GIVEN_NAME_PATTERN = re.compile(rf"\b(?:{'|'.join(GIVEN_NAMES)})(?= +[a-z]{{2}})")
 
 
 class HouseNumber(NamedTuple):
@@ -43,26 +47,32 @@ class Term:
     house_number: HouseNumber | None = None
 
 
-def parse_query(query: str) -> list[Term]:
+def list_readings(query: str) -> list[list[Term]]:
+    """Return the terms of query, then looser readings to try if those match nothing."""
     text = _POSTCODE_PATTERN.sub(" ", fold_text(query))
-    matches = list(WORD_PATTERN.finditer(text))[:MAX_TERM_COUNT]
-    words = [None, *(match[0] for match in matches), None]
-    terms = list(map(_build_term, matches, words[:-2], words[2:]))
-    if not any(term.is_required for term in terms):
-        return [replace(term, is_required=term.house_number is None) for term in terms]
-    return terms
-
-
-def separate_street_types(query: str) -> str | None:
-    """Return "via roma" for "viaroma", or None if no word of query starts with a street type."""
-    text, count = _JOINED_STREET_TYPE_PATTERN.subn(r"\1 ", fold_text(query))
-    return text if count else None
+    readings = [
+        text,
+        # "viaroma"
+        _JOINED_STREET_TYPE_PATTERN.sub(r"\1 ", text),
+        # "Via Giovanni Verga", where the map has "Via Verga" or "Via G. Verga".
+        _GIVEN_NAME_PATTERN.sub(lambda match: match[0][0], text),
+    ]
+    return [_parse_terms(reading) for reading in dict.fromkeys(readings)]
 
 
 def list_house_numbers(text: str) -> list[HouseNumber]:
     """Return the house numbers in text such as "12/A" or "3-5"."""
     matches = map(_HOUSE_NUMBER_PATTERN.search, re.split("[-,;]", text.casefold()))
     return [HouseNumber(*match.groups("")) for match in matches if match]
+
+
+def _parse_terms(text: str) -> list[Term]:
+    matches = list(WORD_PATTERN.finditer(text))[:MAX_TERM_COUNT]
+    words = [None, *(match[0] for match in matches), None]
+    terms = list(map(_build_term, matches, words[:-2], words[2:]))
+    if not any(term.is_required for term in terms):
+        return [replace(term, is_required=term.house_number is None) for term in terms]
+    return terms
 
 
 def _build_term(match: re.Match[str], previous_word: str | None, next_word: str | None) -> Term:
@@ -80,7 +90,7 @@ def _build_term(match: re.Match[str], previous_word: str | None, next_word: str 
         weight = FILLER_WEIGHT
     return Term(
         word,
-        weight,
+        FULL_WEIGHT if word in ALL_KIND_WORDS else weight,
         is_prefix=next_word is None or len(word) == 1 or text.startswith(".", match.end()),
         is_required=weight == FULL_WEIGHT and len(word) >= MIN_REQUIRED_LENGTH,
     )

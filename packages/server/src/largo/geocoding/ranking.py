@@ -45,7 +45,7 @@ def rank_entries(index: PlaceIndex, terms: list[Term], bias: Position | None) ->
     matches = [TermMatch(index, term) for term in terms]
     entries = _find_full_matches(index, matches)
     if len(entries) == 0:
-        entries = _find_partial_matches(index, matches)
+        entries = _find_townless_matches(index, matches)
 
     weights = np.array([term.weight for term in terms])
     relevances = weights @ [match.rate_entries(entries) for match in matches] / weights.sum()
@@ -70,25 +70,18 @@ def _find_full_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
     return entries[_is_identified(index, matches, entries)]
 
 
-def _find_partial_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
-    """Return the entries whose whole name is in the query, beside one word that they lack.
+def _find_townless_matches(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:
+    """Return the entries with no town that the query names in full beside one other word.
 
-    That word stands inside the name, like a given name that the map omits. A word outside the
-    name may be another town, so only an entry with no town may lack it.
+    That word may be their town, which the extract does not name.
     """
     entries = _list_eligible_entries(index, matches)
-    entries = entries[_compute_name_coverage(index, matches, entries) >= WHOLE_NAME_COVERAGE]
-    is_missing = np.array(
-        [(match.rate_entries(entries) == 0) & match.term.is_required for match in matches]
-    )
-    in_name = np.array([match.rate_names(entries) > 0 for match in matches])
-    is_inside_name = (in_name[:-2] & is_missing[1:-1] & in_name[2:]).any(axis=0)
-    has_required_word = in_name[[match.term.is_required for match in matches]].any(axis=0)
-    lacks_one_word = has_required_word & (is_missing.sum(axis=0) == 1)
-    partial_matches: IntArray = entries[
-        lacks_one_word & (is_inside_name | ~index.has_town[entries])
-    ]
-    return partial_matches
+    is_town = index.kind_codes[entries] == KIND_CODES[PlaceKind.TOWN]
+    entries = entries.compress(~index.has_town[entries] & ~is_town)
+    required = [match for match in matches if match.term.is_required]
+    missing_counts = sum(match.rate_entries(entries) == 0 for match in required)
+    is_named = _compute_name_coverage(index, matches, entries) >= WHOLE_NAME_COVERAGE
+    return entries.compress(is_named & (missing_counts == 1) & (len(required) > 1))
 
 
 def _list_eligible_entries(index: PlaceIndex, matches: list[TermMatch]) -> IntArray:

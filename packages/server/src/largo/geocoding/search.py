@@ -2,7 +2,7 @@
 
 from largo.geocoding.coordinates import parse_coordinates
 from largo.geocoding.place_index import PlaceIndex
-from largo.geocoding.query import parse_query, separate_street_types
+from largo.geocoding.query import Term, list_readings
 from largo.geocoding.ranking import rank_entries
 from largo.geocoding.schemas import MAX_RESULT_COUNT, GeocodedPlace, GeocodeRequest, GeocodeResponse
 from largo.geocoding.words import split_words
@@ -18,15 +18,17 @@ def search_places(index: PlaceIndex, request: GeocodeRequest) -> GeocodeResponse
     position = parse_coordinates(request.query)
     if position is not None:
         return GeocodeResponse(places=[_describe_position(position)])
-    places = _find_places(index, request.query, request.bias_location)
-    if not places and (respaced := separate_street_types(request.query)):
-        places = _find_places(index, respaced, request.bias_location)
-    return GeocodeResponse(places=places)
+    for terms in list_readings(request.query):
+        if places := _find_places(index, terms, request.bias_location):
+            return GeocodeResponse(places=places)
+    return GeocodeResponse(places=[])
 
 
-def _find_places(index: PlaceIndex, query: str, bias: Position | None) -> list[GeocodedPlace]:
+def _find_places(
+    index: PlaceIndex, terms: list[Term], bias: Position | None
+) -> list[GeocodedPlace]:
     results: dict[object, GeocodedPlace] = {}
-    for entry in rank_entries(index, parse_query(query), bias):
+    for entry in rank_entries(index, terms, bias):
         place = _describe_entry(index, entry)
         kind = place.kind if place.kind in DISTINCT_KINDS else None
         results.setdefault((*split_words(place.label), place.town, kind), place)

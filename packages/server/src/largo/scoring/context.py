@@ -46,7 +46,8 @@ def build_scoring_context(
     model_version: str,
 ) -> ScoringContext:
     areas = build_areas(coverage)
-    area_index = _assign_areas(graph, areas)
+    lngs, lats = locate_segments(graph, np.arange(graph.segment_count))
+    area_index = find_enclosing_shapes([area.shape for area in areas], lngs, lats)
     return ScoringContext(
         graph=graph,
         areas=areas,
@@ -60,12 +61,12 @@ def build_scoring_context(
     )
 
 
-def _assign_areas(graph: RoadGraph, areas: list[Area]) -> IntArray:
-    """Return the area that holds the middle of each segment. The smallest of several wins."""
+def locate_segments(graph: RoadGraph, segments: IntArray) -> tuple[FloatArray, FloatArray]:
+    """Return the longitudes and latitudes, midway between their ends, that decide their areas."""
     vertices, offsets = graph.network.vertices, graph.network.vertex_offsets
-    middles = (vertices[offsets[:-1]] + vertices[offsets[1:] - 1]) / (2 * MICRODEGREES_PER_DEGREE)
-    lngs, lats = np.ascontiguousarray(middles.T)
-    return find_enclosing_shapes([area.shape for area in areas], lngs, lats)
+    end_sums = vertices[offsets[segments]] + vertices[offsets[segments + 1] - 1]
+    lngs, lats = np.ascontiguousarray(end_sums.T / (2 * MICRODEGREES_PER_DEGREE))
+    return lngs, lats
 
 
 def _index_report_counts(graph: RoadGraph, counts_by_id: Mapping[str, int]) -> IntArray:

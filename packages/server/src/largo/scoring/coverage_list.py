@@ -4,10 +4,11 @@ import numpy as np
 import shapely
 
 from largo.geocoding.covered_towns import CoveredTown
+from largo.road_graph.enclosing_shapes import NO_SHAPE, find_enclosing_shapes
 from largo.road_graph.polyline import encode_polyline
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 from largo.schemas import Position
-from largo.scoring.context import ScoringContext
+from largo.scoring.context import NO_AREA, ScoringContext, locate_segments
 from largo.scoring.schemas import CoverageArea
 
 # About 5 m. A municipal boundary can have many thousands of vertices.
@@ -30,14 +31,16 @@ def list_coverage_areas(context: ScoringContext) -> list[CoverageArea]:
 
 def list_covered_towns(context: ScoringContext) -> list[CoveredTown]:
     """Return the areas that have roads. A town's centre is the median position of its roads."""
-    network, segments = context.graph.network, context.graph.segments
+    segments = context.graph.segments
     is_drivable = segments.allows_forward | segments.allows_backward
+    roads = np.flatnonzero(is_drivable & (context.area_index != NO_AREA))
+    lngs, lats = locate_segments(context.graph, roads)
     towns = []
-    for index, area in enumerate(context.areas):
-        roads = np.flatnonzero((context.area_index == index) & is_drivable)
-        if len(roads):
-            vertex = np.median(network.vertices[network.vertex_offsets[roads]], axis=0).round()
-            lng, lat = (vertex / MICRODEGREES_PER_DEGREE).tolist()
+    for area in context.areas:
+        # Unlike area_index, this includes the roads that a smaller area holds too.
+        in_area = find_enclosing_shapes([area.shape], lngs, lats) != NO_SHAPE
+        if in_area.any():
+            lng, lat = np.median([lngs[in_area], lats[in_area]], axis=1).round(6).tolist()
             towns.append(CoveredTown(area.name, area.shape, Position(lat=lat, lng=lng)))
     return towns
 

@@ -1,6 +1,7 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
 import type { Bounds, LngLat } from '../../src/domain/apiTypes';
+import { clampPadding } from '../../src/services/device/map/clampPadding';
 import type { MapViewProps } from '../../src/services/mapView';
 
 /** MapLibre counts zoom in 512-point tiles, and the app in 256-point tiles. */
@@ -34,9 +35,10 @@ export function containsPoint(bounds: Bounds, [lng, lat]: LngLat): boolean {
 
 export function moveCamera(
   map: MapLibreMap,
-  { camera, padding }: MapViewProps,
+  { camera, ...props }: MapViewProps,
   duration: number
 ): void {
+  const padding = clampPadding(props.padding, innerHeight);
   if (camera.kind === 'bounds') {
     const { west, south, east, north } = camera.bounds;
     const options = { padding, duration, pitch: 0, maxZoom: 17, linear: true };

@@ -32,9 +32,11 @@ def measure_bends(graph: SegmentGraph, strokes: Strokes) -> Bends:
     is_apex[is_apex] = _reverses_direction(strokes.lines, stroke[is_apex], distance_m[is_apex])
     radius_m = np.minimum.reduceat(radii_m, vertices.offsets[:-1])
     has_apex = np.logical_or.reduceat(is_apex, vertices.offsets[:-1])
+    is_loop_road = graph.get_column("is_roundabout", bool)
+    is_loop_road |= graph.get_column("is_parking_aisle", bool)
     return Bends(
         radius_m=np.where(radius_m <= MAX_BEND_RADIUS_M, radius_m.round(2), np.nan),
-        has_hairpin=has_apex & graph.is_drivable & ~graph.get_column("is_roundabout", bool),
+        has_hairpin=has_apex & graph.is_drivable & ~is_loop_road,
     )
 
 

@@ -6,12 +6,15 @@ import numpy as np
 
 from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.importer.footprints import FootprintIndex
+from largo.importer.polylines import split_into_batches
 from largo.importer.ray_casting import SAMPLE_SPACING_M, measure_gaps
 from largo.importer.segment_graph import SegmentGraph
 
 SUSTAINED_LENGTH_M = 3.0
 END_LENGTH_M = 10.0
 WALLED_GAP_M = 6.0
+# A wider pinch leaves the widest vehicle a safe margin.
+MAX_PINCH_M = 3.5
 EVIDENCE_DISTANCE_M = 25.0
 
 
@@ -29,18 +32,24 @@ class Clearances:
 
 
 def measure_clearances(graph: SegmentGraph, footprints: FootprintIndex) -> Clearances:
-    is_measured = graph.is_drivable & ~graph.is_off_ground
-    gaps_m, offsets = measure_gaps(graph.lines, is_measured, footprints)
+    measured = np.flatnonzero(graph.is_drivable & ~graph.is_off_ground)
+    gaps_m, offsets = measure_gaps(graph.lines, measured, footprints)
     first, last = offsets[:-1], offsets[1:] - 1
     forward_m, backward_m = _compute_sustained_gaps(graph, gaps_m, first, last)
     start_width_m, end_width_m = forward_m[first], backward_m[last]
     for step in range(1, round((END_LENGTH_M - SUSTAINED_LENGTH_M) / SAMPLE_SPACING_M)):
         start_width_m = np.minimum(start_width_m, forward_m[np.minimum(first + step, last)])
         end_width_m = np.minimum(end_width_m, backward_m[np.maximum(last - step, first)])
-    pinch_width_m = _round_widths(np.minimum.reduceat(gaps_m, first))
+    pinch_width_m = np.minimum.reduceat(gaps_m, first)
+    # Perpendicular rays miss two corners that face each other diagonally.
+    for batch in split_into_batches(measured):
+        crossed_m = footprints.measure_crossed_gaps(
+            graph.lines.build_geometries(batch), MAX_PINCH_M
+        )
+        pinch_width_m[batch] = np.minimum(pinch_width_m[batch], crossed_m)
     return Clearances(
         clearance_m=_round_widths(np.minimum.reduceat(np.minimum(forward_m, backward_m), first)),
-        pinch_width_m=pinch_width_m,
+        pinch_width_m=_round_widths(pinch_width_m),
         start_width_m=_round_widths(start_width_m),
         end_width_m=_round_widths(end_width_m),
         walled_share=np.add.reduceat(gaps_m < WALLED_GAP_M, first) / np.diff(offsets),
@@ -54,9 +63,9 @@ def _find_width_evidence(
     """Where buildings are mapped nearby, the absence of close walls is evidence too."""
     has_evidence: BoolArray = graph.get_column("has_width_evidence", bool)
     has_evidence |= np.isfinite(pinch_width_m)
-    undecided = np.flatnonzero(graph.is_drivable & ~has_evidence)
-    lines = graph.lines.build_geometries(undecided)
-    has_evidence[undecided] = footprints.has_footprint_within(lines, EVIDENCE_DISTANCE_M)
+    for batch in split_into_batches(np.flatnonzero(graph.is_drivable & ~has_evidence)):
+        lines = graph.lines.build_geometries(batch)
+        has_evidence[batch] = footprints.has_footprint_within(lines, EVIDENCE_DISTANCE_M)
     return has_evidence
 
 

@@ -11,6 +11,9 @@ from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE, MetricProjection
 from largo.road_graph.ranges import compute_offsets
 
+# Closer footprints are adjoining buildings that were traced inexactly.
+_MIN_GAP_M = 0.5
+
 
 def project_geometries(
     geometries: Sequence[BaseGeometry], projection: MetricProjection
@@ -32,9 +35,25 @@ class FootprintIndex:
         boxes, footprints = self._tree.query(diagonals)
         return boxes, footprints
 
-    def has_footprint_within(self, lines: NDArray[np.object_], distance_m: float) -> BoolArray:
-        rows, _ = self._tree.query(lines, predicate="dwithin", distance=distance_m)
-        return np.bincount(rows, minlength=len(lines)) > 0
+    def has_footprint_within(self, shapes: NDArray[np.object_], distance_m: float) -> BoolArray:
+        rows, _ = self._tree.query(shapes, predicate="dwithin", distance=distance_m)
+        return np.bincount(rows, minlength=len(shapes)) > 0
+
+    def measure_crossed_gaps(self, lines: NDArray[np.object_], max_gap_m: float) -> FloatArray:
+        """Return the narrowest gap between two footprints that each line crosses, at any angle.
+
+        The result is infinite for a line that crosses no gap of max_gap_m or less.
+        """
+        _, nearby = self._tree.query(lines, predicate="dwithin", distance=max_gap_m)
+        polygons = self._tree.geometries[np.unique(nearby)]
+        pairs = shapely.STRtree(polygons).query(polygons, predicate="dwithin", distance=max_gap_m)
+        first, second = pairs[:, pairs[0] < pairs[1]]
+        gaps = shapely.shortest_line(polygons[first], polygons[second])
+        gaps = gaps[shapely.length(gaps) >= _MIN_GAP_M]
+        crossing_lines, crossed_gaps = shapely.STRtree(gaps).query(lines, predicate="intersects")
+        gaps_m = np.full(len(lines), np.inf)
+        np.minimum.at(gaps_m, crossing_lines, shapely.length(gaps[crossed_gaps]))
+        return gaps_m
 
     def get_walls(self, footprints: IntArray) -> tuple[FloatArray, IntArray]:
         """Return rows of (x0, y0, x1, y1) with the interior on their left, and their offsets."""

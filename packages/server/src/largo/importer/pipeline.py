@@ -49,8 +49,9 @@ def import_network(
         graph = split_long_segments(split_at_restricted_nodes(split_at_zones(graph, zones)))
         strokes = Strokes(graph)
     with report_stage(on_progress, "Measuring clearance"):
-        footprints = [footprint for extract in extracts for footprint in extract.footprints]
-        clearances = measure_clearances(graph, FootprintIndex(footprints, graph.projection))
+        polygons = [polygon for extract in extracts for polygon in extract.footprints]
+        footprints = FootprintIndex(polygons, graph.projection)
+        clearances = measure_clearances(graph, footprints)
     with report_stage(on_progress, "Measuring bends and gradient"):
         gradient_percent = estimate_gradients_percent(graph, strokes, rasters)
         segments = build_segments(graph, strokes, clearances, gradient_percent)
@@ -62,7 +63,7 @@ def import_network(
             segments=segments,
             vertices=graph.vertices.astype(np.int32),
             vertex_offsets=graph.offsets,
-            restrictions=build_restrictions(graph, zones),
+            restrictions=build_restrictions(graph, zones, footprints),
             turn_restrictions=build_turn_restrictions(graph, extracts),
             places=[place for place in places if bounds.contains_point(place.lng, place.lat)],
             car_parks=list(dict.fromkeys(car_parks)),

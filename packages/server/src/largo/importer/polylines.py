@@ -10,6 +10,12 @@ from largo.arrays import FloatArray, IntArray
 from largo.road_graph.ranges import compute_offsets, expand_ranges
 
 _GAP_BETWEEN_LINES_M = 1.0
+_BATCH_SIZE = 5_000
+
+
+def split_into_batches(lines: IntArray) -> list[IntArray]:
+    """Split line indices so that the memory for their geometries and walls stays bounded."""
+    return [lines[start : start + _BATCH_SIZE] for start in range(0, len(lines), _BATCH_SIZE)]
 
 
 class Samples(NamedTuple):
@@ -48,6 +54,9 @@ class Polylines:
         chainages_m = self.get_chainages_m(line, distance_m)
         axes = [np.interp(chainages_m, self.chainages_m, axis) for axis in self.points.T]
         return np.column_stack(axes)
+
+    def compute_midpoints(self, line: IntArray) -> FloatArray:
+        return self.interpolate_points(line, self.lengths_m[line] / 2)
 
     def compute_chords(self, line: IntArray, from_m: FloatArray, to_m: FloatArray) -> FloatArray:
         """Return the vector between the points at from_m and to_m along each line."""

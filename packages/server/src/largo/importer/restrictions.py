@@ -6,16 +6,23 @@ from itertools import chain
 import numpy as np
 
 from largo.importer.extract import Zone
+from largo.importer.footprints import FootprintIndex
 from largo.importer.node_restrictions import iterate_node_rules
+from largo.importer.passages import iterate_passage_rules
 from largo.importer.segment_graph import SegmentGraph
 from largo.importer.zones import iterate_zone_rules
 from largo.road_graph.network import RestrictionRule, Restrictions
 
 
-def build_restrictions(graph: SegmentGraph, zones: list[Zone]) -> Restrictions:
+def build_restrictions(
+    graph: SegmentGraph, zones: list[Zone], footprints: FootprintIndex
+) -> Restrictions:
     rule_indices: dict[RestrictionRule, int] = {}
     edge_rules = chain(
-        _iterate_way_rules(graph), iterate_node_rules(graph), iterate_zone_rules(graph, zones)
+        _iterate_way_rules(graph),
+        iterate_node_rules(graph),
+        iterate_zone_rules(graph, zones),
+        iterate_passage_rules(graph, footprints),
     )
     rows = {(edge, rule_indices.setdefault(rule, len(rule_indices))) for edge, rule in edge_rules}
     edge, rule_index = np.array(sorted(rows), dtype=np.int32).reshape(-1, 2).T.copy()

@@ -44,8 +44,7 @@ def iterate_zone_rules(
 ) -> Iterator[tuple[int, RestrictionRule]]:
     """Yield each edge inside a projected zone, with the zone's rule. Call split_at_zones first."""
     for zone, candidates in _find_candidate_segments(graph, zones):
-        lines = graph.lines
-        midpoints = lines.interpolate_points(candidates, lines.lengths_m[candidates] / 2)
+        midpoints = graph.lines.compute_midpoints(candidates)
         for segment in candidates[shapely.contains_xy(zone.area, midpoints)].tolist():
             yield 2 * segment, zone.rule
             yield 2 * segment + 1, zone.rule

@@ -55,7 +55,7 @@ class Segments:
     mapped_width_m: FloatArray
     # The smallest gap between building footprints that holds for 3 m.
     clearance_m: FloatArray
-    # The smallest gap at any single sample.
+    # The smallest gap at any one point, such as between two corners.
     pinch_width_m: FloatArray
     estimated_width_m: FloatArray
     # The width available for turning near each end, where it is mapped or measured.

@@ -38,6 +38,10 @@ def parse_limit(kind: RestrictionKind, basis: RestrictionBasis, text: str) -> Re
     return RestrictionRule(kind, basis, value)
 
 
+def assume_height(height_m: float) -> RestrictionRule:
+    return RestrictionRule(RestrictionKind.HEIGHT, RestrictionBasis.ASSUMED, height_m)
+
+
 def parse_limit_rules(tags: Tags, direction: Direction, is_major: bool) -> list[RestrictionRule]:
     """Return the tagged limits, and the assumed height of an unsigned overhead obstacle."""
     rules = [rule for key in tags for rule in _parse_limit_tag(tags, key, direction)]
@@ -51,7 +55,7 @@ def parse_limit_rules(tags: Tags, direction: Direction, is_major: bool) -> list[
         return rules
     tag_value, height_m = obstacle
     if not is_major:
-        return [*rules, RestrictionRule(RestrictionKind.HEIGHT, RestrictionBasis.ASSUMED, height_m)]
+        return [*rules, assume_height(height_m)]
     if tag_value in {"below_default", "height_restrictor"}:
         return [*rules, parse_limit(RestrictionKind.HEIGHT, RestrictionBasis.LEGAL, tag_value)]
     return rules
@@ -87,6 +91,8 @@ def _find_overhead_obstacle(tags: Tags) -> tuple[str, float] | None:
         ("service", {"parking_aisle"} if is_roofed else set(), ASSUMED_BAR_HEIGHT_M),
         ("maxheight", {"below_default"}, ASSUMED_ARCH_HEIGHT_M),
         ("tunnel", {"building_passage"}, ASSUMED_ARCH_HEIGHT_M),
+        ("covered", {"yes", "arcade"}, ASSUMED_ARCH_HEIGHT_M),
+        ("historic", {"city_gate"}, ASSUMED_ARCH_HEIGHT_M),
         ("barrier", {"arch", "sally_port"}, ASSUMED_ARCH_HEIGHT_M),
     ]
     for key, values, height_m in candidates:

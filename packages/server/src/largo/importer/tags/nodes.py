@@ -15,6 +15,7 @@ from largo.road_graph.network import RestrictionBasis, RestrictionKind, Restrict
 # A node with none of these keys has no rule.
 NODE_RULE_KEYS = {
     "barrier",
+    "historic",
     "parking",
     "motorhome",
     *(

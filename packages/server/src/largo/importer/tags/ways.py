@@ -30,7 +30,7 @@ _PROFILE_BASE_KEYS = {
     *LIMIT_KINDS,
     *("highway", "service", "footway", "area", "junction", "oneway", "parking"),
     *("width", "est_width", "narrow", "lanes", "maxspeed", "incline", "motorhome"),
-    *("surface", "smoothness", "tracktype", "bridge", "tunnel", "location"),
+    *("surface", "smoothness", "tracktype", "bridge", "tunnel", "covered", "location"),
 }
 _UNPAVED_SURFACES = {
     *("unpaved", "compacted", "fine_gravel", "gravel", "pebblestone", "rock", "woodchips"),
@@ -51,7 +51,9 @@ class WayProfile:
     is_roundabout: bool
     is_bridge: bool
     is_tunnel: bool
+    is_unsigned_minor_tunnel: bool
     is_unpaved: bool
+    is_parking_aisle: bool
     # A sidewalk, crossing or cycleway: for a walk, it mostly duplicates a road.
     is_sidepath: bool
     mapped_width_m: float | None
@@ -93,7 +95,9 @@ def _parse_profile_items(items: tuple[tuple[str, str], ...]) -> WayProfile:
         is_roundabout=is_roundabout(tags),
         is_bridge=is_set(tags, "bridge"),
         is_tunnel=_is_below_ground(tags),
+        is_unsigned_minor_tunnel=is_road and not is_major and _is_unsigned_tunnel(tags),
         is_unpaved=_is_unpaved(tags),
+        is_parking_aisle=tags.get("service") == "parking_aisle",
         is_sidepath=not is_road and _is_sidepath(tags),
         mapped_width_m=min(widths_m, default=None),
         estimated_width_m=_estimate_width_m(tags, defaults, lane_count, len(closures) == 1),
@@ -157,6 +161,10 @@ def _is_sidepath(tags: Tags) -> bool:
 def _is_below_ground(tags: Tags) -> bool:
     is_tunnel = tags.get("tunnel", "no") not in {"no", "building_passage"}
     return is_tunnel or tags.get("location") == "underground"
+
+
+def _is_unsigned_tunnel(tags: Tags) -> bool:
+    return _is_below_ground(tags) and tags.keys().isdisjoint({"maxheight", "maxheight:physical"})
 
 
 def _is_unpaved(tags: Tags) -> bool:

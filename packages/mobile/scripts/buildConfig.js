@@ -5,7 +5,8 @@ const path = require('node:path');
 const ENV_FILE_PATH = path.resolve(__dirname, '../../../.env');
 const OUTPUT_PATH = path.resolve(__dirname, '../build-config.json');
 
-function readBuildConfig({ APP_API_URL, API_PORT, MAPBOX_TOKEN }) {
+function readBuildConfig(environment) {
+  const { APP_API_URL, API_PORT, MAPBOX_TOKEN } = environment;
   const apiUrl = APP_API_URL?.trim() || `http://localhost:${API_PORT || 8000}`;
   const mapboxToken = MAPBOX_TOKEN?.trim() || null;
   if (!/^https?:\/\/./.test(apiUrl)) {

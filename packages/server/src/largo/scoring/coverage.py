@@ -6,14 +6,7 @@ from typing import Annotated, Literal, TypeAlias
 
 import numpy as np
 import shapely
-from pydantic import (
-    AfterValidator,
-    AliasChoices,
-    BaseModel,
-    Field,
-    StringConstraints,
-    field_validator,
-)
+from pydantic import AfterValidator, AliasChoices, BaseModel, Field, field_validator
 from shapely.geometry.base import BaseGeometry
 
 from largo.scoring.operator_file import parse_operator_file
@@ -44,15 +37,19 @@ def _validate_position(position: list[float]) -> list[float]:
     return [lng, lat]
 
 
+def _validate_name(text: str) -> str:
+    name = " ".join(text.split())
+    if not name or not name.isprintable():
+        raise ValueError(f"name must be printable text, got {text!r}")
+    return name
+
+
 RingPosition: TypeAlias = Annotated[
     list[float], Field(min_length=2), AfterValidator(_validate_position)
 ]
 Ring: TypeAlias = Annotated[list[RingPosition], Field(min_length=3, fail_fast=True)]
 Rings: TypeAlias = Annotated[list[Ring], Field(min_length=1)]
-AreaName: TypeAlias = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=100, pattern=r"^\P{Cc}*$"),
-]
+AreaName: TypeAlias = Annotated[str, Field(max_length=100), AfterValidator(_validate_name)]
 
 
 class PolygonGeometry(BaseModel):

@@ -17,7 +17,8 @@ class InvalidFileError(ValueError):
 def parse_operator_file(content: bytes, model_class: type[ModelT]) -> ModelT:
     """Validate JSON in UTF-8 or UTF-16, with or without a byte order mark."""
     try:
-        return model_class.model_validate(json.loads(content, object_pairs_hook=_build_object))
+        document = json.loads(content, object_pairs_hook=_build_object, parse_int=float)
+        return model_class.model_validate(document)
     except UnicodeDecodeError as error:
         raise InvalidFileError(f"file is not UTF-8: invalid byte at {error.start}") from error
     except json.JSONDecodeError as error:

@@ -35,7 +35,7 @@ class Settings(BaseSettings):
     poll_interval_s: PositiveFloat = 2
     sweep_interval_s: PositiveFloat = 60
 
-    max_body_bytes: PositiveInt = 4 * 2**20
+    max_body_bytes: PositiveInt = 2 * 2**20
     max_upload_bytes: PositiveInt = 4 * 2**30
     max_sockets: PositiveInt = 5000
     max_queued_requests: PositiveInt = 200

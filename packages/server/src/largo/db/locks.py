@@ -16,10 +16,8 @@ def lock_transaction(session: Session, name: bytes) -> None:
 @contextmanager
 def try_lock(engine: Engine, name: bytes) -> Iterator[bool]:
     """Yield whether the lock was free. It is held until the block or the process ends."""
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        # A detached connection is closed instead of pooled, which releases its locks.
-        connection.detach()
-        yield bool(connection.scalar(select(func.pg_try_advisory_lock(_compute_key(name)))))
+    with engine.begin() as connection:
+        yield bool(connection.scalar(select(func.pg_try_advisory_xact_lock(_compute_key(name)))))
 
 
 def _compute_key(name: bytes) -> BindParameter[int]:

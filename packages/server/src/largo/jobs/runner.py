@@ -21,6 +21,7 @@ from largo.updates.releases import activate_coverage, activate_scoring_model
 from largo.updates.roads import RoadSources, import_roads
 from largo.updates.summary_text import format_summary
 
+LOCK_NAME = b"jobs"
 INTERRUPTED_MESSAGE = "The worker stopped during the job. Nothing changed; upload the files again."
 UNEXPECTED_ERROR_MESSAGE = "An unexpected error occurred; see the worker's log. Nothing changed."
 
@@ -29,7 +30,7 @@ logger = logging.getLogger(__name__)
 
 def run_queued_jobs(settings: Settings, engine: Engine) -> None:
     """Return at once if another worker is running jobs."""
-    with try_lock(engine, b"jobs") as has_lock:
+    with try_lock(engine, LOCK_NAME) as has_lock:
         if not has_lock:
             return
         # A running job whose worker no longer holds the lock has lost that worker.

@@ -14,6 +14,7 @@ from largo.road_graph.graph import RoadGraph
 from largo.road_graph.storage import load_network
 from largo.routing.planner import RoutePlanner
 from largo.routing.search_graph import SearchGraph
+from largo.scoring.compilation import compile_scorer
 from largo.scoring.context import ScoringContext, build_scoring_context
 from largo.scoring.coverage import Coverage
 from largo.scoring.coverage_list import list_coverage_areas, list_covered_towns
@@ -40,10 +41,13 @@ class Snapshot:
     version: int
     report_revision: int
     dataset: LoadedDataset
-    context: ScoringContext
     planner: RoutePlanner
     place_index: PlaceIndex
     coverage_areas: list[CoverageArea]
+
+    @property
+    def context(self) -> ScoringContext:
+        return self.planner.context
 
     @property
     def model_version(self) -> str:
@@ -82,7 +86,6 @@ def _load_release(session: Session, release: Release, previous: Snapshot | None)
         version=release.version,
         report_revision=get_report_revision(session),
         dataset=dataset,
-        context=context,
         planner=planner,
         place_index=PlaceIndex(dataset.graph.network.places, list_covered_towns(context)),
         coverage_areas=list_coverage_areas(context),
@@ -91,16 +94,15 @@ def _load_release(session: Session, release: Release, previous: Snapshot | None)
 
 def _load_dataset(session: Session, dataset: Dataset) -> LoadedDataset:
     graph = RoadGraph(load_network(session, dataset))
+    compile_scorer(graph)
     return LoadedDataset(
         dataset.id, dataset.data_timestamp, dataset.is_sample, graph, SearchGraph(graph)
     )
 
 
 def _reload_reports(session: Session, snapshot: Snapshot) -> Snapshot:
-    context = snapshot.context.with_report_counts(count_reports(session))
     return replace(
         snapshot,
         report_revision=get_report_revision(session),
-        context=context,
-        planner=RoutePlanner(snapshot.dataset.search_graph, context),
+        planner=snapshot.planner.with_report_counts(count_reports(session)),
     )

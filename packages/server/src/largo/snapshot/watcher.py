@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import anyio
 from sqlalchemy import Engine
@@ -25,12 +25,13 @@ class SnapshotWatcher:
         self._engine = engine
         self._is_refresh_due = asyncio.Event()
         self._has_new_version = asyncio.Event()
-        self._is_failing = False
 
     @asynccontextmanager
     async def watch_database(self) -> AsyncIterator[None]:
         """Load the first snapshot, then refresh it in the background until the block ends."""
-        await self._refresh_snapshot()
+        # A process that restarts during a database outage loads its snapshot afterwards.
+        with suppress(*CONNECTION_ERRORS):
+            await self._refresh_snapshot()
         async with anyio.create_task_group() as tasks:
             tasks.start_soon(self._poll_database)
             tasks.start_soon(listen_for_releases, self._settings, self._is_refresh_due.set)
@@ -48,31 +49,31 @@ class SnapshotWatcher:
                 await self._has_new_version.wait()
 
     async def _poll_database(self) -> None:
+        is_failing = False
         while True:
             with anyio.move_on_after(self._settings.poll_interval_s):
                 await self._is_refresh_due.wait()
             self._is_refresh_due.clear()
-            await self._refresh_snapshot()
+            try:
+                await self._refresh_snapshot()
+                is_failing = False
+            except Exception as error:
+                # Whatever the cause, the previous snapshot keeps serving and the next poll retries.
+                if not is_failing:
+                    _log_failure(error)
+                is_failing = True
 
     async def _refresh_snapshot(self) -> None:
-        try:
-            snapshot = await asyncio.to_thread(load_snapshot, self._engine, self.snapshot)
-        except Exception as error:
-            # Whatever the cause, the previous snapshot keeps serving and the next poll retries.
-            self._log_first_failure(error)
-            return
-        self._is_failing = False
-        previous, self.snapshot = self.snapshot, snapshot
-        if snapshot is not None and (previous is None or previous.version != snapshot.version):
-            logger.info("Serving model version %s", snapshot.model_version)
+        previous = self.snapshot
+        self.snapshot = await asyncio.to_thread(load_snapshot, self._engine, previous)
+        if self.snapshot and (previous is None or previous.version != self.snapshot.version):
+            logger.info("Serving model version %s", self.snapshot.model_version)
             self._has_new_version.set()
             self._has_new_version = asyncio.Event()
 
-    def _log_first_failure(self, error: Exception) -> None:
-        if self._is_failing:
-            return
-        self._is_failing = True
-        if isinstance(error, CONNECTION_ERRORS):
-            logger.warning(describe_connection_error(error))
-        else:
-            logger.error("Cannot load the active release", exc_info=error)
+
+def _log_failure(error: Exception) -> None:
+    if isinstance(error, CONNECTION_ERRORS):
+        logger.warning(describe_connection_error(error))
+    else:
+        logger.error("Cannot load the active release", exc_info=error)

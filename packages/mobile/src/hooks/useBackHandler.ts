@@ -1,22 +1,26 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's back button to a sheet while its screen is focused. */
+/**
+ * Handles Android's back button while the screen is focused. Of several
+ * callers, the one mounted last wins.
+ */
 export function useBackHandler(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return;
+  const isEnabled = useIsFocused() && Platform.OS === 'android';
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
       }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        }
-      );
-      return () => subscription.remove();
-    }, [onBack])
-  );
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
 }

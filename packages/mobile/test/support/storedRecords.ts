@@ -1,3 +1,4 @@
+import type { Report } from '../../src/domain/sharing/sharingQueue';
 import type { Vehicle } from '../../src/domain/vehicles/vehicle';
 import { settingsRecord } from '../../src/services/storage/settingsRecord';
 import {
@@ -24,6 +25,18 @@ export function buildVehicle(fields?: Partial<Vehicle>): Vehicle {
     source: 'custom',
     isActive: true,
     createdAt: '2026-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function buildReport(fields?: Partial<Report>): Report {
+  return {
+    id: 'report-1',
+    segmentId: 'w1-0',
+    type: 'blocked',
+    note: '',
+    createdAt: '2026-01-01T00:00:00.000Z',
+    status: 'queued',
     ...fields,
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -22,6 +22,7 @@ export function Screen({
   const navigation = useNavigation();
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <KeyboardAvoidingView
@@ -33,6 +34,9 @@ export function Screen({
       <ScreenHeader onBack={() => navigation.goBack()} {...headerProps} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        style={[styles.scrollView, isScrolled && styles.scrolled]}
         contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
         {children}
@@ -46,6 +50,8 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  scrollView: { borderTopWidth: 1, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: colors.border },
   content: {
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,

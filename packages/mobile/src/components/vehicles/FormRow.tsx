@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     marginLeft: spacing.lg,
     paddingRight: spacing.lg,
-    paddingVertical: 11,
+    paddingVertical: spacing.md,
   },
   separator: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { gap: spacing.sm },

@@ -11,7 +11,7 @@ import { RadioCard } from '../ui/RadioCard';
 import { CheckedLabel } from './CheckedLabel';
 import { VehicleSilhouette } from './VehicleSilhouette';
 
-const SILHOUETTE_WIDTH_SHARE = 0.28;
+const SILHOUETTE_WIDTH_SHARE = 0.26;
 
 interface ManufacturerCardProps {
   isSelected: boolean;
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.md,
   },
-  text: { flex: 1, marginLeft: spacing.sm },
+  text: { flex: 1, marginLeft: spacing.md },
   size: { marginBottom: spacing.xxs },
   check: { width: sizes.icon.large },
 });

@@ -70,9 +70,9 @@ export const vehicles = {
     presetNote: 'Changing a figure makes this a custom vehicle.',
     notANumber: 'Enter a number, such as {{example}}.',
     wrongUnit: {
-      cm: 'Use metres, not centimetres. Did you mean {{suggestion}} m?',
-      mm: 'Use metres, not millimetres. Did you mean {{suggestion}} m?',
-      kg: 'Use tonnes, not kilograms. Did you mean {{suggestion}} t?',
+      cm: 'Use metres, not centimetres. Did you mean {{suggestion}}\u00a0m?',
+      mm: 'Use metres, not millimetres. Did you mean {{suggestion}}\u00a0m?',
+      kg: 'Use tonnes, not kilograms. Did you mean {{suggestion}}\u00a0t?',
     },
     save: 'Save vehicle',
     delete: 'Delete vehicle',

@@ -73,9 +73,9 @@ export const vehicles: Translation<typeof english> = {
     presetNote: 'Se cambi un valore, il veicolo diventa su misura.',
     notANumber: 'Inserisci un numero, ad esempio {{example}}.',
     wrongUnit: {
-      cm: 'Usa i metri, non i centimetri. Intendevi {{suggestion}} m?',
-      mm: 'Usa i metri, non i millimetri. Intendevi {{suggestion}} m?',
-      kg: 'Usa le tonnellate, non i chilogrammi. Intendevi {{suggestion}} t?',
+      cm: 'Usa i metri, non i centimetri. Intendevi {{suggestion}}\u00a0m?',
+      mm: 'Usa i metri, non i millimetri. Intendevi {{suggestion}}\u00a0m?',
+      kg: 'Usa le tonnellate, non i chilogrammi. Intendevi {{suggestion}}\u00a0t?',
     },
     save: 'Salva veicolo',
     delete: 'Elimina veicolo',

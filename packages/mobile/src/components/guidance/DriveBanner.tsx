@@ -9,6 +9,7 @@ import { getDriveStatus } from '../../domain/guidance/driveStatus';
 import { getJoinHint, type JoinHint } from '../../domain/guidance/joinHint';
 import type { RerouteFailure } from '../../domain/guidance/reroute';
 import { roundDistanceM } from '../../domain/guidance/roundDistance';
+import { useVehicleNoun } from '../../hooks/planning/useVehicleNoun';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DriveSnapshot } from '../../services/guidance/guidanceController';
 import type { IconProps } from '../ui/icon';
@@ -78,6 +79,7 @@ function ReroutingBanner({
   streetName?: string | null;
 }): ReactElement {
   const { t } = useTranslation('guidance');
+  const vehicle = useVehicleNoun();
   return (
     <Banner
       renderIcon={renderSpinner}
@@ -85,7 +87,7 @@ function ReroutingBanner({
       text={
         streetName
           ? t('status.avoidingText', { streetName })
-          : t('status.reroutingText')
+          : t('status.reroutingText', { vehicle })
       }
       footer={{
         renderIcon: props => <ArrowUp {...props} />,

@@ -1,16 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../context/ServicesContext';
 import { getDriveStatus } from '../../domain/guidance/driveStatus';
 import type { Itinerary } from '../../domain/guidance/itinerary';
 import type { GuidanceCamera } from '../../hooks/guidance/useGuidanceCamera';
 import type { DriveSnapshot } from '../../services/guidance/guidanceController';
 import type { MapLine, MapPadding } from '../../services/mapView';
 import { useTheme } from '../../theme/useTheme';
+import { AppMap } from '../map/AppMap';
 import {
   buildInactiveLines,
   buildRouteLines,
@@ -40,12 +39,10 @@ export function GuidanceMap({
   panelHeight,
 }: GuidanceMapProps): ReactElement {
   const { t } = useTranslation('guidance');
-  const { MapView } = useServices();
   const { guidance, itinerary } = drive;
   const status = getDriveStatus(drive);
   const lines = useRouteLines(itinerary, status === 'rerouting');
   const padding = useMapPadding(panelHeight, guidance.hasArrived);
-  const isMotionReduced = useReducedMotion();
   const markers = [
     ...buildEndMarkers(itinerary),
     status === 'following' ? buildStreetCallout(guidance) : null,
@@ -55,9 +52,9 @@ export function GuidanceMap({
     buildVehicleMarker(drive, guidanceCamera.isFollowing),
   ];
   return (
-    <MapView
+    <AppMap
       camera={guidanceCamera.camera}
-      cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
+      cameraDurationMs={CAMERA_DURATION_MS}
       padding={padding}
       lines={lines}
       markers={markers.filter(marker => marker !== null)}

@@ -76,7 +76,9 @@ function formatManeuver(
   ) {
     return step.instruction;
   }
-  const maneuver = t(`maneuver.${maneuverType}`, { exitNumber });
+  const maneuver = t(`maneuver.${maneuverType}`, {
+    exitNumber: exitNumber ?? 0,
+  });
   return t('onStreet', { maneuver, streetName });
 }
 

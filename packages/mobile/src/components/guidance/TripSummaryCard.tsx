@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Drive } from '../../domain/guidance/drive';
 import { summarizeTrip } from '../../domain/guidance/itinerary';
 import { getScoreBand } from '../../domain/scoreBand';
+import { useVehicleNoun } from '../../hooks/planning/useVehicleNoun';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
@@ -16,6 +17,7 @@ import { FigureRow } from './FigureRow';
 export function TripSummaryCard({ drive }: { drive: Drive }): ReactElement {
   const { t } = useTranslation('guidance');
   const { formatDistance, formatDuration } = useFormatters();
+  const vehicle = useVehicleNoun();
   const styles = useStyles();
   const { distanceM, tightM, score, isGuess, savedTightM } = summarizeTrip(
     drive.itinerary
@@ -35,7 +37,7 @@ export function TripSummaryCard({ drive }: { drive: Drive }): ReactElement {
         <ScoreRing score={score} isGuess={isGuess} />
         <View style={styles.text}>
           <AppText variant="label">
-            {t(`arrival.verdict.${getScoreBand(score, !isGuess)}`)}
+            {t(`arrival.verdict.${getScoreBand(score, !isGuess)}`, { vehicle })}
           </AppText>
           {(isGuess || savedTightM > 0) && (
             <AppText variant="footnote" color="textSecondary">

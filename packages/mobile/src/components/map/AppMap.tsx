@@ -6,15 +6,20 @@ import { useServices } from '../../context/ServicesContext';
 import type { MapViewProps } from '../../services/mapView';
 import { motion } from '../../theme/metrics';
 
+interface AppMapProps extends Omit<MapViewProps, 'cameraDurationMs'> {
+  cameraDurationMs?: number;
+}
+
 /** The map behind a screen. Its camera jumps when Reduce Motion is on. */
-export function AppMap(
-  props: Omit<MapViewProps, 'cameraDurationMs'>
-): ReactElement {
+export function AppMap({
+  cameraDurationMs = motion.cameraMs,
+  ...props
+}: AppMapProps): ReactElement {
   const { MapView } = useServices();
-  const cameraDurationMs = useReducedMotion() ? 0 : motion.cameraMs;
+  const durationMs = useReducedMotion() ? 0 : cameraDurationMs;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <MapView {...props} cameraDurationMs={cameraDurationMs} />
+      <MapView {...props} cameraDurationMs={durationMs} />
     </View>
   );
 }

@@ -8,24 +8,27 @@ const ARRIVAL_DISTANCE_M = 20;
 const STATIONARY_ARRIVAL_DISTANCE_M = 40;
 /** Leaving the route this near its end is turning in to park. */
 const PARKING_DISTANCE_M = 80;
+/** A stop this long beside the end, on an unknown leg, is on the last leg. */
+const AMBIGUOUS_STOP_MS = 30_000;
 
 export function detectArrival(
-  { line, maneuvers }: GuidanceRoute,
+  { line }: GuidanceRoute,
   tracking: Tracking,
   fix: LocationFix
 ): boolean {
-  const remainingM = line.lengthM - getAlongM(tracking);
-  switch (tracking.status) {
-    case 'joining':
-      return false;
-    case 'onRoute':
-      return isStationary(fix)
-        ? remainingM <= STATIONARY_ARRIVAL_DISTANCE_M
-        : remainingM <= ARRIVAL_DISTANCE_M;
-    case 'offRoute': {
-      const endPoint = maneuvers[maneuvers.length - 1].location;
-      const directM = getDistanceM(toLngLat(fix), endPoint);
-      return Math.max(remainingM, directM) <= PARKING_DISTANCE_M;
-    }
+  if (tracking.status === 'joining') {
+    return false;
   }
+  const remainingM = line.lengthM - getAlongM(tracking);
+  const directM = getDistanceM(toLngLat(fix), getPointAt(line, line.lengthM));
+  if (tracking.status === 'offRoute') {
+    return Math.max(remainingM, directM) <= PARKING_DISTANCE_M;
+  }
+  const { ambiguousSinceMs = Infinity } = tracking;
+  const isLongAmbiguousStop =
+    fix.timestampMs - ambiguousSinceMs >= AMBIGUOUS_STOP_MS;
+  const distanceM = isLongAmbiguousStop ? directM : remainingM;
+  return isStationary(fix)
+    ? distanceM <= STATIONARY_ARRIVAL_DISTANCE_M
+    : distanceM <= ARRIVAL_DISTANCE_M;
 }

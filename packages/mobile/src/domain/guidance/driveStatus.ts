@@ -2,6 +2,7 @@ import type { LngLat } from '../apiTypes';
 import { getBearingDeg, getPointAt, projectOntoLine, toLngLat } from '../geo';
 import type { Drive } from './drive';
 import type { GuidanceState } from './guidanceState';
+import { getCurrentProgress } from './tracking';
 
 const FAR_DISTANCE_M = 150;
 // The heading spans this much road, so that a kink does not swing the camera.
@@ -41,11 +42,12 @@ export function getVehiclePose({
   fix,
   course,
 }: GuidanceState): VehiclePose | null {
-  if (tracking.status !== 'onRoute' || tracking.deviation) {
+  const progress = getCurrentProgress(tracking, fix);
+  if (!progress) {
     const headingDeg = course?.headingDeg ?? null;
     return fix && { point: toLngLat(fix), headingDeg };
   }
-  const { alongM } = tracking.progress;
+  const { alongM } = progress;
   return {
     point: getPointAt(route.line, alongM),
     headingDeg: getBearingDeg(

@@ -7,7 +7,7 @@ const MAX_ACCURACY_M = 50;
 /** Roads are mapped to about this accuracy, however good the fix is. */
 const MAP_ACCURACY_M = 8;
 const STATIONARY_SPEED_MPS = 1;
-const MIN_HEADING_SPEED_MPS = 1.5;
+const MIN_HEADING_SPEED_MPS = 2;
 
 export function isAccurateFix(fix: LocationFix): boolean {
   return fix.accuracyM <= MAX_ACCURACY_M;
@@ -31,8 +31,10 @@ export function isStationary({ speedMps }: LocationFix): boolean {
 }
 
 /** GPS derives the heading from movement, so it is noise at a standstill. */
+export function isTooSlowForHeading({ speedMps }: LocationFix): boolean {
+  return speedMps !== null && speedMps < MIN_HEADING_SPEED_MPS;
+}
+
 export function getReliableHeadingDeg(fix: LocationFix): number | null {
-  const isTooSlow =
-    fix.speedMps !== null && fix.speedMps < MIN_HEADING_SPEED_MPS;
-  return isTooSlow ? null : fix.headingDeg;
+  return isTooSlowForHeading(fix) ? null : fix.headingDeg;
 }

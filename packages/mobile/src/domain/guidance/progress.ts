@@ -10,10 +10,12 @@ import {
   getPositionErrorM,
   getReliableHeadingDeg,
   isStationary,
+  isTooSlowForHeading,
+  SIGNAL_TIMEOUT_MS,
 } from './fixQuality';
 import {
+  findPlausibleMatches,
   isOppositeHeading,
-  selectBestMatch,
   type MatchCriteria,
 } from './routeMatching';
 
@@ -56,14 +58,15 @@ export function startProgress(alongM: number, fix: LocationFix): Progress {
 
 /**
  * Matches `fix` to the part of the line that the vehicle can have reached.
- * Returns null if the fix is too far from that part, or heads against it.
+ * It is `unmatched` if it is too far from that part or heads against it, and
+ * `ambiguous` if a stationary fix after a loss of signal fits several legs.
  */
 export function advanceProgress(
   line: MeasuredLine,
   progress: Progress,
   fix: LocationFix,
   { toleranceM, plannedSpeedMps }: ProgressOptions
-): Progress | null {
+): Progress | 'unmatched' | 'ambiguous' {
   const speedMps = isStationary(fix) ? 0 : (fix.speedMps ?? plannedSpeedMps);
   const { range, ...prediction } = predictProgress(progress, fix, speedMps);
   const headingDeg = getReliableHeadingDeg(fix);
@@ -79,11 +82,19 @@ export function advanceProgress(
       speedMps < MIN_WRONG_WAY_SPEED_MPS ||
       !isOppositeHeading(line, projection, headingDeg)
   );
-  const match = selectBestMatch(line, projections, criteria);
-  if (!match) {
-    return null;
+  const matches = findPlausibleMatches(line, projections, criteria);
+  if (matches.length === 0) {
+    return 'unmatched';
   }
-  const alongM = clamp(smoothAlongM(match.alongM, criteria), 0, line.lengthM);
+  const isAfterGap = fix.timestampMs - progress.timestampMs > SIGNAL_TIMEOUT_MS;
+  if (matches.length > 1 && isAfterGap && isTooSlowForHeading(fix)) {
+    return 'ambiguous';
+  }
+  const alongM = clamp(
+    smoothAlongM(matches[0].alongM, criteria),
+    0,
+    line.lengthM
+  );
   const furthestM = Math.max(progress.furthestM, alongM);
   return { alongM, furthestM, speedMps, timestampMs: fix.timestampMs };
 }

@@ -2,7 +2,7 @@ import { findProjections, toLngLat, type MeasuredLine } from '../geo';
 import type { LocationFix } from '../locationFix';
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
 import { getPositionErrorM } from './fixQuality';
-import { isOppositeHeading, selectBestMatch } from './routeMatching';
+import { findPlausibleMatches, isOppositeHeading } from './routeMatching';
 
 /** Tighter than the off-route distance, which a parallel street can meet. */
 export const ENTRY_DISTANCE_M = 20;
@@ -28,7 +28,7 @@ export function findRouteEntryM(
   const radiusM = Math.max(maxDistanceM, OFF_ROUTE_DISTANCE_M);
   const range = { fromM: 0, toM: line.lengthM };
   const projections = findProjections(line, toLngLat(fix), radiusM, range);
-  const match = selectBestMatch(
+  const matches = findPlausibleMatches(
     line,
     projections.filter(
       projection => !isOppositeHeading(line, projection, headingDeg)
@@ -40,6 +40,8 @@ export function findRouteEntryM(
       headingDeg,
     }
   );
+  // The earliest leg skips no turn, and is where a new route starts.
+  const match = matches.sort((a, b) => a.alongM - b.alongM).at(0);
   if (!match || match.lateralM > maxDistanceM) {
     return null;
   }

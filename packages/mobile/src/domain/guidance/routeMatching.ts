@@ -8,6 +8,9 @@ import {
 const OPPOSITE_HEADING_DEG = 110;
 const HEADING_ERROR_DEG = 30;
 const DISTANCE_COST_WEIGHT = 2;
+const PLAUSIBLE_COST_MARGIN = 6;
+/** How much longer the road between two legs is than the straight line. */
+const MIN_LEG_DETOUR_M = 20;
 
 /** What is known about the vehicle apart from its distance to each edge. */
 export interface MatchCriteria {
@@ -26,16 +29,37 @@ export function isOppositeHeading(
   return differenceDeg > OPPOSITE_HEADING_DEG;
 }
 
-/** The most likely projection, which on a switchback may not be the nearest. */
-export function selectBestMatch(
+/**
+ * The most likely projection, which on a switchback may not be the nearest,
+ * and then the best of each other leg that is almost as likely.
+ */
+export function findPlausibleMatches(
   line: MeasuredLine,
   projections: LineProjection[],
   criteria: MatchCriteria
-): LineProjection | null {
-  const costs = projections.map(projection =>
-    getMatchCost(line, projection, criteria)
-  );
-  return projections[costs.indexOf(Math.min(...costs))] ?? null;
+): LineProjection[] {
+  const ranked = projections
+    .map(projection => ({
+      projection,
+      cost: getMatchCost(line, projection, criteria),
+    }))
+    .sort((a, b) => a.cost - b.cost);
+  const matches: LineProjection[] = [];
+  for (const { projection, cost } of ranked) {
+    const isPlausible = cost - ranked[0].cost < PLAUSIBLE_COST_MARGIN;
+    if (
+      isPlausible &&
+      matches.every(match => isOnOtherLeg(projection, match))
+    ) {
+      matches.push(projection);
+    }
+  }
+  return matches;
+}
+
+function isOnOtherLeg(first: LineProjection, second: LineProjection): boolean {
+  const alongM = Math.abs(first.alongM - second.alongM);
+  return alongM - getDistanceM(first.point, second.point) > MIN_LEG_DETOUR_M;
 }
 
 function getMatchCost(

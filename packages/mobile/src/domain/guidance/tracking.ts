@@ -25,6 +25,8 @@ interface JoiningTracking {
 interface OnRouteTracking {
   status: 'onRoute';
   progress: Progress;
+  /** Set while `progress` is held because the fixes fit several legs. */
+  ambiguousSinceMs?: number;
   deviation: Deviation | null;
 }
 
@@ -75,6 +77,17 @@ export function getAlongM(tracking: Tracking): number {
   }
 }
 
+/** Null unless `fix` itself was matched to the route. */
+export function getCurrentProgress(
+  tracking: Tracking,
+  fix: LocationFix | null
+): Progress | null {
+  const isCurrent =
+    tracking.status === 'onRoute' &&
+    tracking.progress.timestampMs === fix?.timestampMs;
+  return isCurrent ? tracking.progress : null;
+}
+
 function updateJoining(
   tracking: JoiningTracking,
   input: TrackingInput
@@ -99,7 +112,11 @@ function updateOnRoute(
     toleranceM: getToleranceM(route, alongM, fix),
     plannedSpeedMps: getPlannedSpeedMps(route, alongM),
   });
-  if (progress) {
+  if (progress === 'ambiguous') {
+    const { ambiguousSinceMs = fix.timestampMs } = tracking;
+    return { ...tracking, ambiguousSinceMs, deviation: null };
+  }
+  if (progress !== 'unmatched') {
     return { status: 'onRoute', progress, deviation: null };
   }
   const deviated = recordDeviation(tracking, fix);

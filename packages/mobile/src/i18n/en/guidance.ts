@@ -23,7 +23,7 @@ export const guidance = {
   then: 'Then',
   status: {
     rerouting: 'Rerouting',
-    reroutingText: 'Finding roads that fit your vehicle',
+    reroutingText: 'Finding roads that fit your {{vehicle}}',
     avoidingText: 'Finding a way round {{streetName}}',
     continueWithCare: 'Continue with care',
     rerouteFailed: 'No new route',
@@ -97,9 +97,9 @@ export const guidance = {
     walk: 'Walk {{distance}} · {{duration}}',
     walkText: 'Follow the dotted line to <b>{{destination}}</b>.',
     verdict: {
-      good: 'Good comfort for your vehicle',
-      fair: 'Fair comfort for your vehicle',
-      tight: 'A tight drive for your vehicle',
+      good: 'Good comfort for your {{vehicle}}',
+      fair: 'Fair comfort for your {{vehicle}}',
+      tight: 'A tight drive for your {{vehicle}}',
       unknown: 'This score is a guess',
     },
     saved: '{{distance}} less tight road than Fastest',

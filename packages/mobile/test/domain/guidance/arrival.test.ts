@@ -65,3 +65,15 @@ it('does not arrive on passing the destination on a lower leg', () => {
 
   expect(state.hasArrived).toBe(false);
 });
+
+it('arrives when the signal returns at a destination beside a lower leg', () => {
+  const hairpin = buildRoute('0,0 0,300 12,300 12,200');
+
+  const { state } = replayDrive(
+    hairpin,
+    driveAlong('0,0 0,150'),
+    delayTrace(30, standAt('8,200', 31))
+  );
+
+  expect(state.hasArrived).toBe(true);
+});

@@ -121,3 +121,30 @@ it('counts the remaining time from inside a step', () => {
 
   expect(getRemainingS(state.route, alongM)).toBeCloseTo(35, 0);
 });
+
+describe('stationary between two legs when the signal returns', () => {
+  const beforeGap = driveAlong('0,0 0,50');
+  const stop = delayTrace(30, standAt('10,150', 20));
+
+  it('holds progress and does not reroute', () => {
+    const { alongM, wasOffRoute } = replayDrive(switchbacks, beforeGap, stop);
+
+    expect(alongM).toBeCloseTo(50, 0);
+    expect(wasOffRoute).toBe(false);
+  });
+
+  it('finds the leg from the heading on driving off', () => {
+    const { alongM } = replayDrive(
+      switchbacks,
+      beforeGap,
+      stop,
+      driveAlong('10,150 10,170')
+    );
+
+    expect(alongM).toBeCloseTo(170, -1);
+  });
+});
+
+it('starts on the first leg when the first fix is nearer another', () => {
+  expect(replayDrive(switchbacks, standAt('14,5')).alongM).toBeCloseTo(5, 0);
+});

@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+
+import { planTrip, startRoute } from './planningSteps';
+import type { PreviewApp } from './PreviewApp';
+
+const DRIVE_TIMEOUT_MS = 100_000;
+
+export function getSpokenPrompts({ panel }: PreviewApp) {
+  return panel
+    .getByRole('list', { name: 'Spoken prompts' })
+    .getByRole('listitem');
+}
+
+export function getGuidanceButton({ page }: PreviewApp, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function startGuidance(
+  app: PreviewApp,
+  label: string,
+  kind: Parameters<typeof startRoute>[1] = 'comfort'
+) {
+  await planTrip(app, { label });
+  await startRoute(app, kind);
+  await expect(getGuidanceButton(app, app.t('guidance:end'))).toBeVisible();
+}
+
+export async function playDrive({ panel }: PreviewApp, playbackRate: number) {
+  await panel.getByLabel('Speed').selectOption(String(playbackRate));
+  await panel.getByRole('button', { name: 'Play' }).click();
+}
+
+export async function leaveRoute({ panel }: PreviewApp) {
+  await panel.getByRole('button', { name: 'Leave the route' }).click();
+}
+
+/** Drives until `promptCount` prompts have been spoken, then stops. */
+export async function driveUntilPrompt(app: PreviewApp, promptCount: number) {
+  await playDrive(app, 8);
+  await getSpokenPrompts(app)
+    .nth(promptCount - 1)
+    .waitFor({ timeout: DRIVE_TIMEOUT_MS });
+  await app.panel.getByRole('button', { name: 'Pause' }).click();
+  await app.panel.getByLabel('Speed').selectOption('1');
+}
+
+export async function driveToArrival(app: PreviewApp) {
+  await playDrive(app, 32);
+  await getGuidanceButton(app, app.t('guidance:arrival.done')).waitFor({
+    timeout: DRIVE_TIMEOUT_MS,
+  });
+}

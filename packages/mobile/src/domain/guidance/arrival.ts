@@ -1,4 +1,4 @@
-import { getDistanceM, toLngLat } from '../geo';
+import { getDistanceM, getPointAt, toLngLat } from '../geo';
 import type { LocationFix } from '../locationFix';
 import { isStationary } from './fixQuality';
 import type { GuidanceRoute } from './guidanceRoute';

@@ -67,6 +67,11 @@ class RoadGraph:
         vertices = self.network.vertices[start:end]
         return vertices[::-1] if edge & 1 else vertices
 
+    def get_start_points(self, edges: IntArray) -> FloatArray:
+        """Return the projected first vertex of each edge."""
+        is_reversed = edges & 1
+        return self.points[self.network.vertex_offsets[(edges >> 1) + is_reversed] - is_reversed]
+
     def compute_turn_angles_deg(self, from_edges: IntArray, to_edges: IntArray) -> FloatArray:
         """Return each change of direction, in [-180, 180). A right turn is positive."""
         return compute_bearing_changes_deg(

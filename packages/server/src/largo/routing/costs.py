@@ -71,7 +71,7 @@ STRICT = CostFunction(IMPASSABLE | CLOSED | MARGINAL)
 RELAXED = CostFunction(IMPASSABLE | CLOSED, MARGINAL, turn_costs=TurnCosts(marginal=600.0))
 
 
-@njit(nogil=True, cache=True, inline="always")
+@njit(nogil=True, cache=True)
 def compute_state_cost(
     cost_function: CostFunction, flags: int, duration_s: float, discomfort_m: float
 ) -> float:
@@ -81,3 +81,9 @@ def compute_state_cost(
     if flags & cost_function.penalised_flags:
         cost += PENALTY_S + PENALTY_FACTOR * duration_s
     return cost
+
+
+@njit(nogil=True, cache=True)
+def get_forbidden_flags(cost_function: CostFunction, current_flags: int) -> int:
+    """Return the flags that bar a search from a state, coming from one with current_flags."""
+    return cost_function.forbidden_flags | (cost_function.end_only_flags & ~current_flags)

@@ -7,24 +7,30 @@ from typing import NamedTuple
 
 import numpy as np
 
-from largo.arrays import FloatArray, IntArray
+from largo.arrays import BoolArray, FloatArray, IntArray
 
 # Bounds the memory of the pool, whatever the number of request threads.
 MAX_CONCURRENT_SEARCHES = 3
 
 
 class Labels(NamedTuple):
-    """One row per search direction, and one column per state."""
-
-    # Infinite between searches.
+    # One row per search direction, and one column per state. Costs are infinite between searches.
     costs: FloatArray
     # The preceding state of the search, or the bitwise complement of the index of a seed.
     parents: IntArray
+    is_settled: BoolArray
+    # One heap per direction.
+    queue_keys: FloatArray
+    queue_states: IntArray
+    # The states to reset.
+    queued_states: IntArray
 
 
 class LabelPool:
-    def __init__(self, state_count: int) -> None:
-        self._shape = (2, state_count)
+    def __init__(self, state_count: int, turn_count: int) -> None:
+        self._state_count = state_count
+        # A direction queues each seed state and each turn at most once.
+        self._queue_capacity = state_count + turn_count
         self._semaphore = BoundedSemaphore(MAX_CONCURRENT_SEARCHES)
         self._idle: list[Labels] = []
 
@@ -35,6 +41,17 @@ class LabelPool:
             try:
                 labels = self._idle.pop()
             except IndexError:
-                labels = Labels(np.full(self._shape, np.inf), np.empty(self._shape, np.int32))
+                labels = self._allocate_labels()
             yield labels
             self._idle.append(labels)
+
+    def _allocate_labels(self) -> Labels:
+        """Most of each queue is never written, and so takes no physical memory."""
+        return Labels(
+            costs=np.full((2, self._state_count), np.inf),
+            parents=np.empty((2, self._state_count), dtype=np.int32),
+            is_settled=np.zeros((2, self._state_count), dtype=np.bool_),
+            queue_keys=np.empty((2, self._queue_capacity)),
+            queue_states=np.empty((2, self._queue_capacity), dtype=np.int32),
+            queued_states=np.empty(2 * self._queue_capacity, dtype=np.int32),
+        )

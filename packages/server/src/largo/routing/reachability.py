@@ -12,6 +12,7 @@ from largo.routing.costs import (
     CostFunction,
     Profile,
     compute_state_cost,
+    get_forbidden_flags,
 )
 from largo.routing.turn_table import FORWARD, NO_STATE, TurnTable
 
@@ -121,7 +122,7 @@ def _explore(
     for state in queue:
         if state in exits or len(queue) > limit:
             return limit, met_obstacle
-        forbidden = cost_function.forbidden_flags | (cost_function.end_only_flags & ~flags[state])
+        forbidden = get_forbidden_flags(cost_function, flags[state])
         for turn in range(table.offsets[FORWARD, state], table.offsets[FORWARD, state + 1]):
             after = int(np.int64(table.neighbours[FORWARD, turn]))
             if cost_function.turn_costs[turn_kinds[turn]] < np.inf and not flags[after] & forbidden:

@@ -4,16 +4,22 @@ Searching from both ends pays the costly streets near each end first, and ends a
 end is enclosed. That spares a pass over the whole graph for each vehicle's connectivity.
 """
 
-from heapq import heappop, heappush
 from typing import NamedTuple
 
 import numpy as np
 from numba import njit
 
 from largo.arrays import FloatArray, IntArray
-from largo.routing.costs import DESTINATION_ONLY, CostFunction, Profile, compute_state_cost
+from largo.routing.costs import (
+    DESTINATION_ONLY,
+    CostFunction,
+    Profile,
+    compute_state_cost,
+    get_forbidden_flags,
+)
+from largo.routing.heap import pop_entry, push_entry
 from largo.routing.labels import Labels
-from largo.routing.landmarks import Landmarks, compute_lower_bound_s
+from largo.routing.landmarks import Landmarks, compute_potential_s
 from largo.routing.turn_table import BACKWARD, FORWARD, NO_STATE, TurnTable
 
 # Neither direction enters end-only states, so both must exhaust theirs before any other state.
@@ -55,70 +61,80 @@ def search_path(
 ) -> Path:
     """Return the cheapest path. Seeds must not be empty, and are exempt from forbidden_flags."""
     flags, durations_s, discomforts_m, turn_kinds, turn_delays_s = profile
-    costs, parents = labels
+    costs, parents, is_settled, queue_keys, queue_states, queued_states = labels
     state_rows, ticks = landmarks
-    source_row = state_rows[FORWARD, sources.states[sources.costs.argmin()]]
-    target_row = state_rows[BACKWARD, targets.states[targets.costs.argmin()]]
-    queues = ([(np.inf, NO_STATE, 0.0)], [(np.inf, NO_STATE, 0.0)])
-    labelled = [0]
+    source_row = state_rows[FORWARD, sources.states[0]]
+    target_row = state_rows[BACKWARD, targets.states[0]]
+    queue_sizes, queued_count = [0, 0], 0
 
+    # Numba inlines these functions.
     def get_state_cost(state: int) -> float:
         return compute_state_cost(
             cost_function, flags[state], durations_s[state], discomforts_m[state]
         )
 
-    def relax_label(side: int, state: int, cost: float, parent: int) -> None:
-        """A label's cost includes its own state, so the two directions meet on a turn."""
-        if cost < costs[side, state]:
-            costs[side, state], parents[side, state] = cost, parent
-            labelled.append(state)
-            row = state_rows[side, state]
-            remaining_s = compute_lower_bound_s(ticks, row, target_row)
-            potential = (remaining_s - compute_lower_bound_s(ticks, source_row, row)) / 2
-            key = cost + potential if side == FORWARD else cost - potential
-            if flags[state] & cost_function.end_only_flags:
-                key -= END_ONLY_PRIORITY
-            heappush(queues[side], (key, state, cost))
+    def enqueue_state(side: int, state: int) -> None:
+        nonlocal queued_count
+        potential = compute_potential_s(ticks, source_row, state_rows[side, state], target_row)
+        key = costs[side, state] + (potential if side == FORWARD else -potential)
+        if flags[state] & cost_function.end_only_flags:
+            key -= END_ONLY_PRIORITY
+        push_entry(queue_keys[side], queue_states[side], queue_sizes[side], key, state)
+        queue_sizes[side] += 1
+        queued_states[queued_count] = state
+        queued_count += 1
 
+    # The cost of a label includes its own state, so the two directions meet on a turn.
     for side, seeds in enumerate((sources, targets)):
-        for index in range(len(seeds.states)):
-            state = seeds.states[index]
+        for index, state in enumerate(seeds.states):
             share = 1 - seeds.fractions[index] if side == FORWARD else seeds.fractions[index]
-            relax_label(side, state, seeds.costs[index] + share * get_state_cost(state), ~index)
+            cost = seeds.costs[index] + share * get_state_cost(state)
+            if cost < costs[side, state]:
+                costs[side, state], parents[side, state] = cost, ~index
+        for index, state in enumerate(seeds.states):
+            if parents[side, state] == ~index:
+                enqueue_state(side, state)
 
     best = _find_single_state_path(profile, cost_function, sources, targets)
     best_cost, meeting = best.cost, (NO_STATE, NO_STATE)
     while True:
-        forward_key, backward_key = queues[FORWARD][0][0], queues[BACKWARD][0][0]
+        forward_key = queue_keys[FORWARD, 0] if queue_sizes[FORWARD] else np.inf
+        backward_key = queue_keys[BACKWARD, 0] if queue_sizes[BACKWARD] else np.inf
         if min(forward_key, backward_key) < -END_ONLY_PRIORITY / 2:
             side = FORWARD if forward_key < backward_key else BACKWARD
         elif forward_key + backward_key < best_cost:
-            side = FORWARD if len(queues[FORWARD]) < len(queues[BACKWARD]) else BACKWARD
+            side = FORWARD if queue_sizes[FORWARD] < queue_sizes[BACKWARD] else BACKWARD
         else:
             break
-        _, state, cost = heappop(queues[side])
-        if cost > costs[side, state]:
+        state = pop_entry(queue_keys[side], queue_states[side], queue_sizes[side])
+        queue_sizes[side] -= 1
+        if is_settled[side, state]:
             continue
-        forbidden = cost_function.forbidden_flags | (cost_function.end_only_flags & ~flags[state])
+        is_settled[side, state] = True
+        forbidden_flags = get_forbidden_flags(cost_function, flags[state])
         for slot in range(table.offsets[side, state], table.offsets[side, state + 1]):
-            neighbour = int(np.int64(table.neighbours[side, slot]))
-            turn = slot if side == FORWARD else table.backward_turns[slot]
-            turned_cost = cost + turn_delays_s[turn] + cost_function.turn_costs[turn_kinds[turn]]
+            neighbour = table.neighbours[side, slot]
             before, after = (state, neighbour) if side == FORWARD else (neighbour, state)
+            turn = slot if side == FORWARD else table.backward_turns[slot]
+            cost = (
+                costs[side, state]
+                + turn_delays_s[turn]
+                + cost_function.turn_costs[turn_kinds[turn]]
+            )
             if flags[before] & ~flags[after] & DESTINATION_ONLY:
-                turned_cost += cost_function.transit_cost_s
-            if turned_cost + costs[1 - side, neighbour] < best_cost:
-                best_cost, meeting = turned_cost + costs[1 - side, neighbour], (before, after)
-            if not flags[neighbour] & forbidden:
-                relax_label(side, neighbour, turned_cost + get_state_cost(neighbour), state)
+                cost += cost_function.transit_cost_s
+            if cost + costs[1 - side, neighbour] < best_cost:
+                best_cost, meeting = cost + costs[1 - side, neighbour], (before, after)
+            cost += get_state_cost(neighbour)
+            is_open = not is_settled[side, neighbour] and not flags[neighbour] & forbidden_flags
+            if is_open and cost < costs[side, neighbour]:
+                costs[side, neighbour], parents[side, neighbour] = cost, state
+                enqueue_state(side, neighbour)
 
-    if meeting[FORWARD] != NO_STATE:
-        source_index, head = _trace_to_seed(parents[FORWARD], meeting[FORWARD])
-        target_index, tail = _trace_to_seed(parents[BACKWARD], meeting[BACKWARD])
-        best = Path(best_cost, source_index, target_index, np.array(head[::-1] + tail))
-    for state in labelled:
-        costs[FORWARD, state] = costs[BACKWARD, state] = np.inf
-    return best
+    for state in queued_states[:queued_count]:
+        for side in (FORWARD, BACKWARD):
+            costs[side, state], is_settled[side, state] = np.inf, False
+    return best if meeting[FORWARD] == NO_STATE else _join_halves(parents, meeting, best_cost)
 
 
 @njit(nogil=True, cache=True)
@@ -142,9 +158,15 @@ def _find_single_state_path(
 
 
 @njit(nogil=True, cache=True)
-def _trace_to_seed(parents: IntArray, state: int) -> tuple[int, list[int]]:
-    """Return the index of the seed that state was reached from, and the states back to it."""
-    states = [state]
-    while parents[states[-1]] >= 0:
-        states.append(parents[states[-1]])
-    return -1 - parents[states[-1]], states
+def _join_halves(parents: IntArray, meeting: tuple[int, int], cost: float) -> Path:
+    """Follow the parents from each state of the meeting turn to a seed."""
+    states, seed_indices = [], []
+    for side in (FORWARD, BACKWARD):
+        state = meeting[side]
+        while state >= 0:
+            states.append(state)
+            state = parents[side, state]
+        seed_indices.append(~state)
+        if side == FORWARD:
+            states.reverse()
+    return Path(cost, seed_indices[FORWARD], seed_indices[BACKWARD], np.array(states))

@@ -38,17 +38,13 @@ class SearchGraph:
         self.walking_components = _label_components(graph, self.is_drivable | self.is_walkable)
 
         edges = self.table.state_edges
-        state_components = self.driving_components[edges >> 1]
-        self.component_state_counts = np.bincount(state_components)
+        self.component_state_counts = np.bincount(self.driving_components[edges >> 1])
         self.landmarks = build_landmarks(
-            graph.edge_start_junction[edges],
-            graph.edge_end_junction[edges],
-            state_components,
-            self.min_durations_s[edges >> 1],
+            graph, edges, self.driving_components, self.min_durations_s
         )
         _, self.local_limit_states = list_edge_states(self.table, _find_local_limit_edges(graph))
         self.car_park_points = snap_car_parks(graph, self.is_drivable & self.allows_stop)
-        self.label_pool = LabelPool(len(edges))
+        self.label_pool = LabelPool(len(edges), len(self.turn_kinds))
 
 
 def _find_local_limit_edges(graph: RoadGraph) -> IntArray:

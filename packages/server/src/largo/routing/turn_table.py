@@ -113,9 +113,7 @@ def _number_via_copies(rules: TurnRules) -> dict[EdgeSequence, int]:
 def _sort_edges_by_tile(graph: RoadGraph) -> IntArray:
     """Return the allowed edges, ordered by the tile and then the junction where they start."""
     edges = np.flatnonzero(graph.is_edge_allowed).astype(np.int32)
-    is_reversed = edges & 1
-    start_vertices = graph.network.vertex_offsets[(edges >> 1) + is_reversed] - is_reversed
-    columns, rows = (graph.points[start_vertices] / TILE_SIZE_M).astype(np.int16).T
+    columns, rows = (graph.get_start_points(edges) / TILE_SIZE_M).astype(np.int16).T
     return edges[np.lexsort((graph.edge_start_junction[edges], columns, rows))]
 
 

@@ -29,6 +29,7 @@ INDEX = PlaceIndex(
         build_place("Borgo Cascino", "Enna", PlaceKind.TOWN),
         build_place("Via dei Miti", "Enna", aliases=("Pergusa",)),
         build_place("Via Roma", "Enna"),
+        build_place("Via Roma 69/2", "Enna", PlaceKind.ADDRESS),
         build_place("Via Roma 69", "Enna", PlaceKind.ADDRESS),
         build_place("Via Roma 69/A", "Enna", PlaceKind.ADDRESS),
         build_place("Via Roma 3-5", "Enna", PlaceKind.ADDRESS),
@@ -124,6 +125,7 @@ def test_house_number_finds_the_address(query):
     [
         ("via roma 69a", "Via Roma 69/A"),
         ("via roma 69/A", "Via Roma 69/A"),
+        ("via roma 69/2", "Via Roma 69/2"),
         ("via roma 5", "Via Roma 3-5"),
         ("via 20 settembre 20", "Via XX Settembre 20"),
     ],

@@ -1,15 +1,17 @@
 """The searchable places of a dataset, in memory."""
 
+import sys
 from collections import Counter, defaultdict
 from collections.abc import Hashable, Iterable, Sequence
+from functools import cache
 from typing import NamedTuple, TypeVar
 
 import numpy as np
 
 from largo.arrays import IntArray
 from largo.geocoding.covered_towns import CoveredTown, find_covered_town_names, list_missing_towns
+from largo.geocoding.house_numbers import HouseNumberIndex
 from largo.geocoding.lexicon import get_word_weight
-from largo.geocoding.query import list_house_numbers
 from largo.geocoding.word_index import WordIndex
 from largo.geocoding.words import list_elisions, split_words
 from largo.road_graph.network import Place, PlaceKind
@@ -25,11 +27,11 @@ class _Locality(NamedTuple):
     covered_town: str | None
 
 
-class _Entry(NamedTuple):
-    place: Place
-    name: str
-    house_number: str
-    locality: _Locality
+class _Entries(NamedTuple):
+    places: list[Place]
+    names: list[str]
+    house_numbers: list[str]
+    localities: list[_Locality]
 
 
 class PlaceIndex:
@@ -38,27 +40,23 @@ class PlaceIndex:
     def __init__(self, places: Sequence[Place], covered_towns: Sequence[CoveredTown] = ()) -> None:
         places = [*places, *list_missing_towns(places, covered_towns)]
         entries = _list_entries(places, covered_towns)
-        self.places = [entry.place for entry in entries]
+        self.places = entries.places
         self.kind_codes = np.array([KIND_CODES[place.kind] for place in self.places], dtype=np.int8)
         self.lats = np.array([place.lat for place in self.places], dtype=np.float32)
         self.lngs = np.array([place.lng for place in self.places], dtype=np.float32)
 
-        names, self.name_ids = _intern_values(entry.name for entry in entries)
-        name_words = [split_words(name) for name in names]
+        names, self.name_ids = _intern_values(entries.names)
+        name_words = [list(map(sys.intern, split_words(name))) for name in names]
         self.names = WordIndex(
             [words + list_elisions(name) for name, words in zip(names, name_words, strict=True)]
         )
         weights = [sum(map(get_word_weight, words)) for words in name_words]
         self.name_weights = np.array(weights, dtype=np.float32)[self.name_ids]
 
-        numbers, self.house_number_ids = _intern_values(entry.house_number for entry in entries)
-        parsed_numbers = [list_house_numbers(number) for number in numbers]
-        self.house_numbers = WordIndex([map("".join, parsed) for parsed in parsed_numbers])
-        self.house_number_digits = WordIndex(
-            [[number.digits for number in parsed] for parsed in parsed_numbers]
-        )
+        numbers, self.house_number_ids = _intern_values(entries.house_numbers)
+        self.house_numbers = HouseNumberIndex(numbers)
 
-        self._localities, self.locality_ids = _intern_values(entry.locality for entry in entries)
+        self._localities, self.locality_ids = _intern_values(entries.localities)
         self.localities = _index_names(
             [town, *districts] for town, districts, _ in self._localities
         )
@@ -71,22 +69,32 @@ class PlaceIndex:
         return self._localities[int(self.locality_ids[entry])].town
 
 
-def _list_entries(places: Sequence[Place], covered_towns: Sequence[CoveredTown]) -> list[_Entry]:
+def _list_entries(places: Sequence[Place], covered_towns: Sequence[CoveredTown]) -> _Entries:
     """An alias that names a town or district says where a place is. Any other is a name of it."""
     town_names = {place.label for place in places if place.kind is PlaceKind.TOWN}
-    covered_town_names = find_covered_town_names(places, covered_towns)
-    entries = []
-    for place, covered_town in zip(places, covered_town_names, strict=True):
-        districts = tuple(alias for alias in place.aliases if alias in town_names)
-        default_town = None if place.kind is PlaceKind.TOWN else covered_town
-        locality = _Locality(place.town or default_town, districts, covered_town)
-        name, house_number = place.label, ""
+
+    @cache
+    def split_aliases(
+        aliases: tuple[str, ...], town: str | None, covered_town: str | None
+    ) -> tuple[list[str], _Locality]:
+        districts = tuple(alias for alias in aliases if alias in town_names)
+        other_names = [alias for alias in aliases if alias not in town_names]
+        return other_names, _Locality(town, districts, covered_town)
+
+    entries = _Entries([], [], [], [])
+    for place, covered_town in zip(
+        places, find_covered_town_names(places, covered_towns), strict=True
+    ):
+        town = place.town or (None if place.kind is PlaceKind.TOWN else covered_town)
+        other_names, locality = split_aliases(place.aliases, town, covered_town)
+        main_name, house_number = place.label, ""
         if place.kind is PlaceKind.ADDRESS:
-            name, _, house_number = place.label.rpartition(" ")
-        entries.append(_Entry(place, name, house_number, locality))
-        for alias in place.aliases:
-            if alias not in town_names:
-                entries.append(_Entry(place, alias, house_number, locality))
+            main_name, _, house_number = place.label.rpartition(" ")
+        for name in (main_name, *other_names):
+            entries.places.append(place)
+            entries.names.append(name)
+            entries.house_numbers.append(house_number)
+            entries.localities.append(locality)
     return entries
 
 
@@ -107,11 +115,11 @@ def _index_names(name_lists: Iterable[list[str | None]]) -> WordIndex:
     return WordIndex([words_by_text[text] for text in texts])
 
 
-def _count_town_entries(entries: list[_Entry]) -> IntArray:
+def _count_town_entries(entries: _Entries) -> IntArray:
     """Return the number of entries that lie in each entry that is a town, and 0 for others."""
-    counts = Counter(entry.locality.town for entry in entries)
+    counts = Counter(locality.town for locality in entries.localities)
     return np.array(
-        [counts[place.label] if place.kind is PlaceKind.TOWN else 0 for place, *_ in entries],
+        [counts[place.label] if place.kind is PlaceKind.TOWN else 0 for place in entries.places],
         dtype=np.int32,
     )
 

@@ -2,8 +2,8 @@
 
 import re
 from dataclasses import dataclass, replace
-from typing import NamedTuple
 
+from largo.geocoding.house_numbers import HOUSE_NUMBER_PATTERN, HouseNumber, parse_house_number
 from largo.geocoding.lexicon import (
     ALL_KIND_WORDS,
     FILLER_WEIGHT,
@@ -23,17 +23,10 @@ MAX_TERM_COUNT = 16
 MIN_REQUIRED_LENGTH = 3
 
 _POSTCODE_PATTERN = re.compile(r"\b\d{5}\b")
-# "69", "69a", "69/A" or "69 a".
-_HOUSE_NUMBER_PATTERN = re.compile(r"(\d+)(?:\s*/?\s*([a-z]|bis)\b(?!'))?")
-
+_TERM_PATTERN = re.compile(f"{HOUSE_NUMBER_PATTERN.pattern}|{WORD_PATTERN.pattern}")
 _JOINED_STREET_TYPE_PATTERN = re.compile(r"\b(corso|piazza|vicolo|via)(?=[a-z]{4})")
 
 _GIVEN_NAME_PATTERN = re.compile(rf"\b(?:{'|'.join(GIVEN_NAMES)})(?= +[a-z]{{2}})")
-
-
-class HouseNumber(NamedTuple):
-    digits: str
-    letter: str
 
 
 @dataclass(frozen=True)
@@ -41,9 +34,9 @@ class Term:
     word: str
     weight: float
     # The word may be unfinished: it is the last, an initial, or abbreviated with a full stop.
-    is_prefix: bool
+    is_prefix: bool = False
     # A place that does not match the term is no result.
-    is_required: bool
+    is_required: bool = False
     house_number: HouseNumber | None = None
 
 
@@ -60,14 +53,8 @@ def list_readings(query: str) -> list[list[Term]]:
     return [_parse_terms(reading) for reading in dict.fromkeys(readings)]
 
 
-def list_house_numbers(text: str) -> list[HouseNumber]:
-    """Return the house numbers in text such as "12/A" or "3-5"."""
-    matches = map(_HOUSE_NUMBER_PATTERN.search, re.split("[-,;]", text.casefold()))
-    return [HouseNumber(*match.groups("")) for match in matches if match]
-
-
 def _parse_terms(text: str) -> list[Term]:
-    matches = list(WORD_PATTERN.finditer(text))[:MAX_TERM_COUNT]
+    matches = list(_TERM_PATTERN.finditer(text))[:MAX_TERM_COUNT]
     words = [None, *(match[0] for match in matches), None]
     terms = list(map(_build_term, matches, words[:-2], words[2:]))
     if not any(term.is_required for term in terms):
@@ -77,12 +64,10 @@ def _parse_terms(text: str) -> list[Term]:
 
 def _build_term(match: re.Match[str], previous_word: str | None, next_word: str | None) -> Term:
     word, text = match[0], match.string
-    if number := _HOUSE_NUMBER_PATTERN.match(text, match.start()):
-        is_date = next_word in MONTHS
-        house_number = None if is_date else HouseNumber(*number.groups(""))
-        return Term(
-            word, NUMBER_WEIGHT, is_prefix=False, is_required=is_date, house_number=house_number
-        )
+    if number := parse_house_number(word):
+        if next_word in MONTHS:
+            return Term(number.digits, NUMBER_WEIGHT, is_required=True)
+        return Term(number.digits, NUMBER_WEIGHT, house_number=number)
 
     weight = get_word_weight(word)
     # "Italia" names the place in "Piazza Italia", and adds nothing to "Enna, Italia".

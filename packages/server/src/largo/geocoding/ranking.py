@@ -89,7 +89,7 @@ def _list_eligible_entries(index: PlaceIndex, matches: list[TermMatch]) -> IntAr
     is_eligible = index.kind_codes != KIND_CODES[PlaceKind.ADDRESS]
     for match in matches:
         if match.term.house_number:
-            is_eligible |= match.rate_house_numbers(np.arange(len(is_eligible))) > 0
+            is_eligible |= match.rate_house_numbers(slice(None)) > 0
     return np.flatnonzero(is_eligible)
 
 

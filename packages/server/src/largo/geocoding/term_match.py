@@ -6,10 +6,9 @@ from largo.arrays import FloatArray, IntArray
 from largo.geocoding.lexicon import KIND_WORDS
 from largo.geocoding.place_index import KIND_CODES, PlaceIndex
 from largo.geocoding.query import Term
-from largo.geocoding.word_index import EXACT_QUALITY, PREFIX_QUALITY
 
 # Another village of the municipality, or the coverage area, counts less than the place's own.
-SURROUNDINGS_FACTOR = 0.75
+SURROUNDINGS_FACTOR = 0.5
 KIND_QUALITY = 0.95
 
 
@@ -20,6 +19,7 @@ class TermMatch:
         self.term = term
         self._index = index
         self._by_name = index.names.match_term(term)
+        self._by_house_number = index.house_numbers.match_number(term.house_number)
         self._by_locality = np.maximum(
             index.localities.match_term(term),
             index.surroundings.match_term(term) * SURROUNDINGS_FACTOR,
@@ -35,15 +35,8 @@ class TermMatch:
     def rate_kinds(self, entries: IntArray) -> FloatArray:
         return self._by_kind[self._index.kind_codes[entries]]
 
-    def rate_house_numbers(self, entries: IntArray) -> FloatArray:
-        """A number with another letter, as 12/A is to 12, is a partial match."""
-        index = self._index
-        qualities = np.zeros(index.house_numbers.text_count, dtype=np.float32)
-        if self.term.house_number:
-            digits, letter = self.term.house_number
-            qualities[index.house_number_digits.find_texts(digits)] = PREFIX_QUALITY
-            qualities[index.house_numbers.find_texts(digits + letter)] = EXACT_QUALITY
-        return qualities[index.house_number_ids[entries]]
+    def rate_house_numbers(self, entries: IntArray | slice) -> FloatArray:
+        return self._by_house_number[self._index.house_number_ids[entries]]
 
     def rate_entries(self, entries: IntArray) -> FloatArray:
         """Return the best of the name, the locality, the kind and the house number."""

@@ -37,9 +37,10 @@ class WordIndex:
         self._postings = np.fromiter(
             chain.from_iterable(postings[word] for word in self._words), dtype=np.int32
         )
-        self._words_by_length: dict[int, list[str]] = {}
+        self._words_by_typo_key: dict[tuple[int, str], list[str]] = {}
         for word in self._words:
-            self._words_by_length.setdefault(len(word), []).append(word)
+            for key in _list_typo_keys(word, len(word)):
+                self._words_by_typo_key.setdefault(key, []).append(word)
 
     def match_term(self, term: Term) -> FloatArray:
         """Return, per text, the quality of its best match with term, or 0."""
@@ -64,19 +65,24 @@ class WordIndex:
         return bisect_left(self._words, prefix), bisect_left(self._words, prefix + _LAST_CHARACTER)
 
     def _list_similar_words(self, term: Term) -> list[str]:
-        """Return the words, and for a prefix that starts no word their starts, one typo away."""
-        length = len(term.word)
-        if term.word.isdigit() or length + 1 < MIN_TYPO_LENGTH:
+        """Return the words one typo away. A prefix that starts no word may also hold a typo."""
+        word, length = term.word, len(term.word)
+        if word.isdigit() or length + 1 < MIN_TYPO_LENGTH:
             return []
-        lengths = range(length - 1 if length >= MIN_TYPO_LENGTH else length + 1, length + 2)
-        words = list(chain.from_iterable(self._words_by_length.get(size, ()) for size in lengths))
+        # A word that is too short for a typo may still lack one letter.
+        lengths = [length - 1, length, length + 1] if length >= MIN_TYPO_LENGTH else [length + 1]
+        keys = [key for size in lengths for key in _list_typo_keys(word, size)]
+        words = list(chain.from_iterable(self._words_by_typo_key.get(key, ()) for key in keys))
         choices = words.copy()
-        start, end = self._find_prefix_range(term.word)
+        start, end = self._find_prefix_range(word)
         if term.is_prefix and start == end and length > MIN_TYPO_LENGTH:
-            completions = self._words[slice(*self._find_prefix_range(term.word[0]))]
+            completions = self._words[slice(*self._find_prefix_range(word[0]))]
             words += completions
-            choices += [word[:length] for word in completions]
-        matches = process.extract(
-            term.word, choices, scorer=OSA.distance, score_cutoff=1, limit=None
-        )
+            choices += [completion[:length] for completion in completions]
+        matches = process.extract(word, choices, scorer=OSA.distance, score_cutoff=1, limit=None)
         return [words[index] for _, _, index in matches]
+
+
+def _list_typo_keys(word: str, length: int) -> list[tuple[int, str]]:
+    """One typo leaves the first letter or the last two in place."""
+    return [(length, word[:1]), (length, word[-2:])]

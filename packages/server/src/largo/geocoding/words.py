@@ -9,17 +9,19 @@ from largo.geocoding.lexicon import CONTRACTIONS
 WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 
 _INVISIBLE_PATTERN = re.compile(r"[\u0300-\u036f\u00ad\u00b7\u200b-\u200f\ufeff]")
-_ELISION_PATTERN = re.compile(r"([^\W\d_]+)'([^\W\d_]+)")
+_APOSTROPHE_PATTERN = re.compile("['’`\u2018\u00b4\u02bc]")
+_ELISION_PATTERN = re.compile(r"\b([^\W\d_]+)'([^\W\d_]+)")
 _CONTRACTION_PATTERN = re.compile(rf"\b(?:{'|'.join(f'({key})' for key in CONTRACTIONS)})\b")
 _EXPANSIONS = list(CONTRACTIONS.values())
-# Apostrophes, and letters that have no Unicode decomposition.
-_REPLACEMENTS = str.maketrans("’\u2018`\u00b4\u02bcħłøđ", "'''''hlod")
+# Letters that have no Unicode decomposition.
+_PLAIN_LETTERS = str.maketrans("ħłøđ", "hlod")
 
 
 def fold_text(text: str) -> str:
     """Return text in lower case, without accents or contractions, with one kind of apostrophe."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold().translate(_REPLACEMENTS))
-    return _CONTRACTION_PATTERN.sub(_expand_contraction, _INVISIBLE_PATTERN.sub("", decomposed))
+    text = _APOSTROPHE_PATTERN.sub("'", text).casefold().translate(_PLAIN_LETTERS)
+    text = _INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFKD", text))
+    return _CONTRACTION_PATTERN.sub(_expand_contraction, text)
 
 
 def split_words(text: str) -> list[str]:
@@ -28,6 +30,8 @@ def split_words(text: str) -> list[str]:
 
 def list_elisions(text: str) -> list[str]:
     """Return the words of text as typed without their apostrophe, such as "dannunzio"."""
+    if not _APOSTROPHE_PATTERN.search(text):
+        return []
     return [head + tail for head, tail in _ELISION_PATTERN.findall(fold_text(text))]
 
 

@@ -22,8 +22,6 @@ export default defineConfig({
     locale,
     viewport: { width, height },
     deviceScaleFactor: 2,
-    // Every capture then shows the end state of its animations.
-    contextOptions: { reducedMotion: 'reduce' },
   },
   projects: (['light', 'dark'] as const).map(colorScheme => ({
     name: colorScheme,

@@ -2,6 +2,8 @@ import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import { CALLOUT_BOX } from './labelLayers';
+import { drawLandPattern, LAND_PATTERN_ID } from './landPattern';
 import { buildMapStyle } from './mapStyle';
 import type { MapPalette } from './palettes';
 
@@ -21,26 +23,40 @@ export function createMap(
     renderWorldCopies: false,
     trackResize: false,
   });
+  map.on('style.load', () => {
+    map.addImage(LAND_PATTERN_ID, drawLandPattern(palette), { pixelRatio: 2 });
+    map.addImage(
+      CALLOUT_BOX.id,
+      new ImageData(CALLOUT_BOX.width, CALLOUT_BOX.height)
+    );
+  });
+  trackContainerSize(map);
+  trackDrawing(map);
+  return map;
+}
 
-  // The stack gives a covered screen a size of 0. On a phone it keeps its size.
+// The stack gives a covered screen a size of 0. On a phone it keeps its size.
+function trackContainerSize(map: MapLibreMap): void {
+  const container = map.getContainer();
+  const canvas = map.getCanvas();
   const resizeObserver = new ResizeObserver(() => {
-    const canvas = map.getCanvas();
-    const hasNewSize =
+    if (
       container.clientWidth !== canvas.clientWidth ||
-      container.clientHeight !== canvas.clientHeight;
-    if (hasNewSize) {
+      container.clientHeight !== canvas.clientHeight
+    ) {
       map.resize();
     }
   });
   resizeObserver.observe(container);
   map.on('remove', () => resizeObserver.disconnect());
+}
 
-  // Screenshots wait until no element has data-drawing.
+// Screenshots wait until no element has data-drawing.
+function trackDrawing(map: MapLibreMap): void {
   const setDrawing = (isDrawing: boolean) =>
-    container.toggleAttribute('data-drawing', isDrawing);
+    map.getContainer().toggleAttribute('data-drawing', isDrawing);
   setDrawing(true);
   map.on('movestart', () => setDrawing(true));
   map.on('dataloading', () => setDrawing(true));
   map.on('idle', () => setDrawing(false));
-  return map;
 }

@@ -5,17 +5,23 @@ import type {
 } from 'maplibre-gl';
 
 import { buildLabelLayers } from './labelLayers';
+import { LAND_PATTERN_ID } from './landPattern';
 import type { MapPalette } from './palettes';
 import { buildRoadLayers } from './roadLayers';
 import {
   AREA_SOURCE_ID,
   BASE_SOURCE_ID,
+  CALLOUT_SOURCE_ID,
   filterByLayer,
   LINE_SOURCE_ID,
 } from './sources';
 
 const EXTRUSION_MIN_ZOOM = 16.2;
 const BUILDING_HEIGHT_M = 4;
+const TOWN_EDGE_WIDTH = 14;
+const TOWN_EDGE_BLUR = 7;
+
+export const LINE_LAYER_ID = 'lines';
 
 const EMPTY_SOURCE: GeoJSONSourceSpecification = {
   type: 'geojson',
@@ -36,7 +42,7 @@ const OVERLAY_LAYERS: LayerSpecification[] = [
     paint: { 'line-color': ['get', 'strokeColor'], 'line-width': 1.5 },
   },
   {
-    id: 'lines',
+    id: LINE_LAYER_ID,
     type: 'line',
     source: LINE_SOURCE_ID,
     layout: {
@@ -52,10 +58,11 @@ const OVERLAY_LAYERS: LayerSpecification[] = [
 export function buildMapStyle(palette: MapPalette): StyleSpecification {
   return {
     version: 8,
-    light: { anchor: 'map', intensity: 0.18, position: [1.5, 300, 35] },
+    light: { anchor: 'map', intensity: 0.16, position: [1.5, 300, 35] },
     sources: {
       [BASE_SOURCE_ID]: { ...EMPTY_SOURCE, maxzoom: 16 },
       [AREA_SOURCE_ID]: EMPTY_SOURCE,
+      [CALLOUT_SOURCE_ID]: EMPTY_SOURCE,
       // Simplification would drop the very short lines that draw dots.
       [LINE_SOURCE_ID]: { ...EMPTY_SOURCE, tolerance: 0 },
     },
@@ -84,7 +91,19 @@ function buildLandLayers(palette: MapPalette): LayerSpecification[] {
     {
       id: 'land',
       type: 'background',
-      paint: { 'background-color': palette.land },
+      paint: { 'background-pattern': LAND_PATTERN_ID },
+    },
+    {
+      id: 'town-edge',
+      type: 'line',
+      source: BASE_SOURCE_ID,
+      filter: filterByLayer('town'),
+      layout: { 'line-join': 'round' },
+      paint: {
+        'line-color': palette.town,
+        'line-width': TOWN_EDGE_WIDTH,
+        'line-blur': TOWN_EDGE_BLUR,
+      },
     },
     buildFillLayer('town'),
     buildFillLayer('green'),
@@ -122,6 +141,7 @@ function buildExtrusionLayer(palette: MapPalette): LayerSpecification {
     filter: filterByLayer('building'),
     paint: {
       'fill-extrusion-color': palette.buildingVolume,
+      'fill-extrusion-vertical-gradient': false,
       'fill-extrusion-height': BUILDING_HEIGHT_M,
     },
   };

@@ -3,7 +3,8 @@ import type { Feature } from 'geojson';
 import type { LngLat } from '../../src/domain/apiTypes';
 import { getPointAt, measureLine, sliceLine } from '../../src/domain/geo';
 import { getMetresPerPoint } from '../../src/services/device/map/mapScale';
-import type { MapArea, MapLine } from '../../src/services/mapView';
+import type { MapArea, MapLine, MapMarker } from '../../src/services/mapView';
+import { CALLOUT_BOX } from './labelLayers';
 import type { DrawnRegion } from './useDrawnRegion';
 import { containsPoint } from './viewport';
 
@@ -14,6 +15,21 @@ export function buildAreaFeature({ outline, ...properties }: MapArea): Feature {
     type: 'Feature',
     properties,
     geometry: { type: 'Polygon', coordinates: [outline] },
+  };
+}
+
+export function buildCalloutFeature({
+  anchor,
+  coordinate,
+}: MapMarker): Feature {
+  const offset = [
+    (0.5 - anchor.x) * CALLOUT_BOX.width,
+    (0.5 - anchor.y) * CALLOUT_BOX.height,
+  ];
+  return {
+    type: 'Feature',
+    properties: { offset },
+    geometry: { type: 'Point', coordinates: coordinate },
   };
 }
 

@@ -1,11 +1,11 @@
 const light = {
-  land: '#DCEBC9',
-  green: '#C2DFAC',
+  land: '#E3EED2',
+  green: '#BADBA6',
   town: '#F5F2EA',
   water: '#A3D6F3',
   building: '#E6DFD2',
   buildingOutline: '#D6CDBC',
-  buildingVolume: '#F1EADC',
+  buildingVolume: '#E7E1D4',
   path: '#C4BBA8',
   road: '#FFFFFF',
   roadCasing: '#D3CDBE',
@@ -13,7 +13,7 @@ const light = {
   majorRoadCasing: '#BDB7A7',
   motorway: '#D9DEE8',
   motorwayCasing: '#A2AABA',
-  streetLabel: '#5B616C',
+  streetLabel: '#4A4F58',
   placeLabel: '#3A3F47',
   labelHalo: '#FFFFFF',
 };

@@ -9,9 +9,12 @@
 
   > small {
     position: absolute;
-    left: 12px;
+    left: 14px;
+    margin-bottom: 2px;
+    padding: 1px 4px;
+    border-radius: 4px;
+    background: color-mix(in srgb, Canvas 70%, transparent);
     font-size: 9px;
-    opacity: 0.8;
     pointer-events: none;
   }
 }

@@ -8,6 +8,7 @@ import type {
 export const BASE_SOURCE_ID = 'base';
 export const AREA_SOURCE_ID = 'areas';
 export const LINE_SOURCE_ID = 'lines';
+export const CALLOUT_SOURCE_ID = 'callouts';
 
 type BaseLayer = 'road' | 'building' | 'town' | 'green' | 'water' | 'place';
 

@@ -1,5 +1,9 @@
 // Routes and GPS traces, written as [east, north] offsets in metres.
-import type { CandidateRoute, Step } from '../../src/domain/apiTypes';
+import type {
+  ArrivalPoint,
+  CandidateRoute,
+  Step,
+} from '../../src/domain/apiTypes';
 import {
   getBearingAt,
   getPointAt,
@@ -11,10 +15,24 @@ import {
   createGuidanceState,
   updateGuidance,
 } from '../../src/domain/guidance/guidanceState';
+import {
+  createItinerary,
+  type Itinerary,
+} from '../../src/domain/guidance/itinerary';
 import type { Prompt } from '../../src/domain/guidance/prompt';
 import { getAlongM } from '../../src/domain/guidance/tracking';
 import type { LocationFix } from '../../src/domain/locationFix';
-import { buildCandidate, buildPoint, buildStep } from './builders';
+import { createTrip } from '../../src/domain/trip';
+import {
+  buildCandidate,
+  buildGeocodedPlace,
+  buildPoint,
+  buildRouteScore,
+  buildScoredSegment,
+  buildStep,
+} from './builders';
+import type { FakeServices } from './fakeServices';
+import { buildVehicle } from './storedRecords';
 
 const PLANNED_SPEED_MPS = 10;
 
@@ -37,6 +55,16 @@ export const LEFT_TURN: Partial<Step> = {
   maneuverType: 'turn_left',
   instruction: 'Turn left onto Via Carini',
   streetName: 'Via Carini',
+};
+
+export const CAR_PARK: ArrivalPoint = {
+  ...toPosition(buildPoint()),
+  kind: 'car_park',
+  name: 'Parcheggio Lumbi',
+  walkDistanceM: 280,
+  walkDurationS: 240,
+  walkGeometry: [buildPoint(), buildPoint(280, 0)],
+  restriction: null,
 };
 
 /** Parses a path such as '0,0 0,500 300,500'. */
@@ -115,6 +143,42 @@ export function standAt(
 
 export function delayTrace(gapS: number, [first, ...rest]: TraceFix[]) {
   return [{ ...first, intervalS: gapS }, ...rest];
+}
+
+export function buildActiveTrip(
+  candidate: CandidateRoute,
+  fields?: Partial<Itinerary>
+) {
+  const destination = buildGeocodedPlace({ label: 'Teatro Antico' });
+  const trip = createTrip(
+    { id: 'trip-1', destinationId: destination.id, routeKind: 'comfort' },
+    new Date()
+  );
+  const segment = buildScoredSegment({
+    toIdx: candidate.geometry.length - 1,
+    lengthM: candidate.distanceM,
+  });
+  const itinerary = createItinerary({
+    tripId: trip.id,
+    destination,
+    route: { candidate, score: buildRouteScore({ segments: [segment] }) },
+    arrivalPoint: null,
+    vehicle: buildVehicle(),
+    fastestTightM: null,
+    ...fields,
+  });
+  return { trip, itinerary };
+}
+
+/** Emits the traces through the fake location source, on the fake clock. */
+export async function emitTraces(
+  { locationSource }: FakeServices,
+  ...traces: TraceFix[][]
+) {
+  for (const { intervalS, ...fix } of traces.flat()) {
+    jest.setSystemTime(Date.now() + intervalS * 1000);
+    await locationSource.emitFix({ ...fix, timestampMs: Date.now() });
+  }
 }
 
 /** Runs the traces through the state machine, one after another. */

@@ -47,7 +47,8 @@ export function getVehiclePose({
     const headingDeg = course?.headingDeg ?? null;
     return fix && { point: toLngLat(fix), headingDeg };
   }
-  const { alongM } = progress;
+  // Whole metres keep the pose still while the vehicle is.
+  const alongM = Math.round(progress.alongM);
   return {
     point: getPointAt(route.line, alongM),
     headingDeg: getBearingDeg(

@@ -1,6 +1,7 @@
 import {
   getAngleBetweenDeg,
   getBearingDeg,
+  getDistanceM,
   type LineProjection,
   type MeasuredLine,
 } from '../geo';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { clamp } from '../../domain/clamp';
 import { getBounds, sliceLine, toLngLat } from '../../domain/geo';
 import type { Drive } from '../../domain/guidance/drive';
 import { getVehiclePose } from '../../domain/guidance/driveStatus';
+import type { GuidanceRoute } from '../../domain/guidance/guidanceRoute';
 import type { GuidanceState } from '../../domain/guidance/guidanceState';
 import { getWalk, type Itinerary } from '../../domain/guidance/itinerary';
 import { getPlannedSpeedMps } from '../../domain/guidance/maneuvers';
@@ -27,42 +27,48 @@ export function useGuidanceCamera({
   guidance,
   itinerary,
 }: Drive): GuidanceCamera {
+  const { route, hasArrived } = guidance;
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
-  // The map moves only for a new camera object, which recentring also makes.
-  const camera = useMemo(
-    () =>
-      guidance.hasArrived
-        ? getArrivalCamera(guidance, itinerary)
-        : (frozenCamera ?? getFollowingCamera(guidance)),
-    [guidance, itinerary, frozenCamera]
+  const drivingCamera = useDrivingCamera(guidance, frozenCamera);
+  const arrivalCamera = useMemo(
+    () => getArrivalCamera(route, itinerary),
+    [route, itinerary]
   );
   return {
-    camera,
+    camera: hasArrived ? arrivalCamera : drivingCamera,
     isFollowing: frozenCamera === null,
-    stopFollowing: () =>
-      setFrozenCamera(guidance.hasArrived ? frozenCamera : camera),
+    stopFollowing: () => setFrozenCamera(drivingCamera),
     recenter: () => setFrozenCamera(null),
   };
 }
 
-function getFollowingCamera(guidance: GuidanceState): MapCamera {
+/** The map animates for each new object, so a standing vehicle makes none. */
+function useDrivingCamera(
+  guidance: GuidanceState,
+  frozenCamera: MapCamera | null
+): MapCamera {
+  const { route, tracking } = guidance;
   const pose = getVehiclePose(guidance);
-  // The planned speed changes once per step, so the zoom does not pump.
-  const speedMps = getPlannedSpeedMps(
-    guidance.route,
-    getAlongM(guidance.tracking)
+  const [lng, lat] = pose?.point ?? route.line.points[0];
+  const headingDeg = pose?.headingDeg ?? 0;
+  // The planned speed changes once per step, so the zoom does not oscillate.
+  const speedMps = getPlannedSpeedMps(route, getAlongM(tracking));
+  const zoom = Math.max(MIN_ZOOM, MAX_ZOOM - ZOOM_PER_MPS * speedMps);
+  return useMemo(
+    () =>
+      frozenCamera ?? {
+        kind: 'center',
+        center: [lng, lat],
+        zoom,
+        headingDeg,
+        pitchDeg: PITCH_DEG,
+      },
+    [frozenCamera, lng, lat, zoom, headingDeg]
   );
-  return {
-    kind: 'center',
-    center: pose?.point ?? guidance.route.line.points[0],
-    zoom: clamp(MAX_ZOOM - ZOOM_PER_MPS * speedMps, MIN_ZOOM, MAX_ZOOM),
-    headingDeg: pose?.headingDeg ?? 0,
-    pitchDeg: PITCH_DEG,
-  };
 }
 
 function getArrivalCamera(
-  { route: { line } }: GuidanceState,
+  { line }: GuidanceRoute,
   itinerary: Itinerary
 ): MapCamera {
   const points = [

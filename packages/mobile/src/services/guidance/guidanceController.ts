@@ -77,10 +77,6 @@ export class GuidanceController {
       fix => this.handleFix(fix),
       locationError => this.publish({ locationError })
     );
-    // A source may deliver a fix at once, and that fix may be the arrival.
-    if (!this.isRunning) {
-      this.stopWatching();
-    }
   }
 
   /** Releases the device but leaves the trip open, so that it can be resumed. */
@@ -94,7 +90,7 @@ export class GuidanceController {
 
   /** Abandons the trip, unless the vehicle has arrived. */
   endTrip(): void {
-    if (this.isRunning) {
+    if (this.isRunning && !this.snapshot.guidance.hasArrived) {
       this.dependencies.tripLog.closeTrip(this.snapshot.trip, 'abandoned');
     }
     this.stop();
@@ -118,6 +114,10 @@ export class GuidanceController {
 
   private handleFix(fix: LocationFix): void {
     const { tripLog } = this.dependencies;
+    if (this.snapshot.guidance.hasArrived) {
+      this.stop();
+      return;
+    }
     this.snapshot = { ...this.snapshot, locationError: null };
     this.applyUpdate(applyFix(this.snapshot, fix));
     const { trip, guidance, reroute } = this.snapshot;
@@ -161,12 +161,13 @@ export class GuidanceController {
   private applyUpdate({ drive, prompts }: DriveUpdate): void {
     const { tripLog, speakPrompt } = this.dependencies;
     // Speech can fail, as during a phone call. The screen still guides.
-    void Promise.allSettled(
+    const speech = Promise.allSettled(
       prompts.map(prompt => speakPrompt(prompt, drive.itinerary))
     );
     if (drive.guidance.hasArrived) {
       tripLog.closeTrip(drive.trip, 'finished');
-      this.stop();
+      // In the background, speech can start only while the runtime is active.
+      void speech.then(() => this.stop());
     } else if (drive.itinerary !== this.snapshot.itinerary) {
       tripLog.saveItinerary(drive.itinerary);
     }

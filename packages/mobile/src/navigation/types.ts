@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Position } from '../domain/apiTypes';
 import type { EndpointName, TripEndpoints } from '../domain/tripEndpoints';
 import type { ActiveTrip } from '../services/guidance/tripLog';
 
@@ -11,7 +12,12 @@ export type RootStackParamList = {
   Settings: undefined;
   Guidance: ActiveTrip;
   Map: { areaName?: string } | undefined;
-  Search: { endpointName: EndpointName; endpoints?: Partial<TripEndpoints> };
+  Search: {
+    endpointName: EndpointName;
+    endpoints?: Partial<TripEndpoints>;
+    /** Ranks the results when there is no location to rank them by. */
+    mapCenter?: Position | null;
+  };
   Comparison: TripEndpoints;
 };
 

@@ -44,7 +44,8 @@ export function ComparisonScreen({
   const [sheetHeight, setSheetHeight] = useState(0);
   const screenHeight = useSafeAreaFrame().height;
   const headerTop = Math.max(useSafeAreaInsets().top + 2, spacing.md);
-  const headerBottom = headerTop + TRIP_HEADER_HEIGHT;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const headerBottom = headerTop + Math.max(headerHeight, TRIP_HEADER_HEIGHT);
   const { origin, destination } = endpoints;
 
   function editEndpoint(endpointName: EndpointName): void {
@@ -87,7 +88,10 @@ export function ComparisonScreen({
         />
       ) : (
         <>
-          <View style={[styles.overlay, { top: headerTop }]}>
+          <View
+            style={[styles.overlay, { top: headerTop }]}
+            onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
             <TripHeader
               endpoints={endpoints}
               onBack={() => navigation.goBack()}

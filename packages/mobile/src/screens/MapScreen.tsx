@@ -18,7 +18,7 @@ import { RoundButton } from '../components/ui/RoundButton';
 import { VehicleChip } from '../components/vehicles/VehicleChip';
 import { useLocation } from '../context/LocationContext';
 import type { Bounds } from '../domain/apiTypes';
-import { toLngLat, toPosition } from '../domain/geo';
+import { getCenter, toLngLat, toPosition } from '../domain/geo';
 import { createPointPlace, type Place } from '../domain/place';
 import { CURRENT_LOCATION } from '../domain/tripEndpoints';
 import { useHomeCamera } from '../hooks/planning/useHomeCamera';
@@ -43,14 +43,14 @@ export function MapScreen({
   const [camera, centerOn] = useHomeCamera(route.params);
   const [viewport, setViewport] = useState<Bounds | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { roads, status } = useRoadOverlay(viewport);
+  const { content, status } = useRoadOverlay(viewport);
   // Only the map on top holds native polylines.
   const isCovered = useNavigationState(({ routes }) =>
     routes.some(({ name }) => OTHER_MAP_SCREENS.includes(name))
   );
   const lines = useMemo(
-    () => (isCovered ? [] : buildOverlayLines(roads, theme)),
-    [isCovered, roads, theme]
+    () => (content && !isCovered ? buildOverlayLines(content, theme) : []),
+    [isCovered, content, theme]
   );
 
   function planTripTo(destination: Place): void {
@@ -122,7 +122,10 @@ export function MapScreen({
       <HomeSheet
         needsTypedOrigin={error !== null}
         onSearch={endpointName =>
-          navigation.navigate('Search', { endpointName })
+          navigation.navigate('Search', {
+            endpointName,
+            mapCenter: viewport && toPosition(getCenter(viewport)),
+          })
         }
         onSelectPlace={planTripTo}
         onHeightChange={setSheetHeight}

@@ -41,7 +41,7 @@ export function SearchScreen({
   };
   const search = usePlaceSearch(
     query,
-    getBiasLocation(endpoints, activeName, fix)
+    getBiasLocation(endpoints, activeName, fix) ?? params.mapCenter ?? null
   );
   const paddingBottom = useBottomPadding();
 

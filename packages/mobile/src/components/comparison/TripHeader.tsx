@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  CURRENT_LOCATION,
   ENDPOINT_NAMES,
   type EndpointName,
   type TripEndpoint,
@@ -82,6 +83,7 @@ function EndpointRow({
   const styles = useStyles();
   const { text, description } = useEndpointLabel(name, endpoint);
   const isOrigin = name === 'origin';
+  const town = endpoint === CURRENT_LOCATION ? null : endpoint.town;
   return (
     <Touchable aria-label={description} style={styles.row} onPress={onPress}>
       {isOrigin ? (
@@ -97,6 +99,12 @@ function EndpointRow({
         style={styles.text}
       >
         {text}
+        {town !== null && town !== text && (
+          <AppText
+            variant="paragraph"
+            color="textSecondary"
+          >{`, ${town}`}</AppText>
+        )}
       </AppText>
     </Touchable>
   );

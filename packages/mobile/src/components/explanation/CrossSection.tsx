@@ -20,6 +20,8 @@ const MIN_EDGE_WIDTH = 12;
 const COURSE_HEIGHT = 14;
 const KERB_HEIGHT = 6;
 const LABEL_HALF_GAP = 22;
+/** From this clearance, guidance gives no narrow-road warning either. */
+const ROOMY_CLEARANCE_M = 1;
 
 /** The road and the active vehicle, at one scale on both axes. */
 export function CrossSection({
@@ -39,6 +41,10 @@ export function CrossSection({
   const roadX = (segment.widthM * scale) / 2;
   const mirrorX = (widthMirrorsM * scale) / 2;
   const height = heightM * scale;
+  const isWalled = segment.widthSource === 'measured';
+  const roadLabelY = GROUND_Y - height - 14;
+  const top = isWalled ? 0 : roadLabelY - 10;
+  const isRoomy = segment.widthM - widthMirrorsM >= ROOMY_CLEARANCE_M;
   const labels = {
     roadWidth: formatMetres(segment.widthM),
     vehicleWidth: formatMetres(widthMirrorsM),
@@ -47,19 +53,19 @@ export function CrossSection({
     <View accessible role="img" aria-label={t('narrowest.diagram', labels)}>
       <Svg
         width={WIDTH}
-        height={HEIGHT}
-        viewBox={`${-WIDTH / 2} 0 ${WIDTH} ${HEIGHT}`}
+        height={HEIGHT - top}
+        viewBox={`${-WIDTH / 2} ${top} ${WIDTH} ${HEIGHT - top}`}
       >
         {[1, -1].map(side => (
           <G key={side} transform={`scale(${side} 1)`}>
-            <RoadEdge x={roadX} isWall={segment.widthSource === 'measured'} />
+            <RoadEdge x={roadX} isWall={isWalled} />
             <Rect
               x={mirrorX}
               y={GROUND_Y - height}
               width={Math.max(0, roadX - mirrorX)}
               height={height}
-              fill={colors.warning}
-              fillOpacity={0.7}
+              fill={isRoomy ? colors.scoreGood : colors.warning}
+              fillOpacity={isRoomy ? 0.18 : 0.7}
             />
           </G>
         ))}

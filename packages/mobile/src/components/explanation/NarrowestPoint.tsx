@@ -36,7 +36,10 @@ export function NarrowestPoint({
       <CrossSection segment={segment} />
       <View accessible style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="footnote" color="textSecondary">
-          {t('narrowest.title', { street })}
+          {t('narrowest.title')}
+        </AppText>
+        <AppText variant="footnote" weight="medium">
+          {street}
         </AppText>
         <Clearance roadWidthM={segment.widthM} />
         <View style={styles.source}>

@@ -35,7 +35,7 @@ export function estimateCalloutSize({ text, icon }: CalloutContent): Size {
   const textWidth = text.replace(/<\/?b>/g, '').length * CHARACTER_WIDTH;
   const iconWidth = icon ? sizes.icon.inline + spacing.xxs : 0;
   return {
-    width: textWidth + iconWidth + 2 * spacing.sm + MARGIN,
+    width: textWidth + iconWidth + 2 * (spacing.sm + MARGIN),
     height: HEIGHT + MARGIN,
   };
 }

@@ -1,10 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
-  type ReactElement,
+  type ReactNode,
 } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -12,6 +13,8 @@ import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { sizes } from '../../theme/metrics';
 import { Sheet } from '../ui/Sheet';
 
+const UNMOUNTED_INDEX = -1;
+const COLLAPSED_INDEX = 0;
 const OPEN_INDEX = 1;
 
 interface FittedSheetProps extends PropsWithChildren {
@@ -32,7 +35,8 @@ export function FittedSheet({
   contentStyle,
   onHeightChange,
   children,
-}: FittedSheetProps): ReactElement {
+}: FittedSheetProps): ReactNode {
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
   const [contentHeight, setContentHeight] = useState(0);
   const [index, setIndex] = useState(OPEN_INDEX);
@@ -53,8 +57,18 @@ export function FittedSheet({
       paddingBottom,
     ]
   );
-  const height = snapPoints[index === 0 ? 0 : OPEN_INDEX];
+  const height = snapPoints[Math.max(COLLAPSED_INDEX, index)];
   useEffect(() => onHeightChange(height), [onHeightChange, height]);
+
+  // A sheet that was left collapsed is open again when its screen returns.
+  if (!isFocused && index === COLLAPSED_INDEX) {
+    setIndex(UNMOUNTED_INDEX);
+  } else if (isFocused && index === UNMOUNTED_INDEX) {
+    setIndex(OPEN_INDEX);
+  }
+  if (index === UNMOUNTED_INDEX) {
+    return null;
+  }
 
   return (
     <Sheet

@@ -33,14 +33,18 @@ function getStrokes(
 ): Stroke[] {
   const { width, casingWidth } = VARIANTS[variant];
   const fadeShare =
-    variant === 'alternative' ? ALTERNATIVE_FADE[isDark ? 'dark' : 'light'] : 0;
-  const fadeColor = (color: string) =>
-    mixColors(color, mapColors.halo, fadeShare);
+    variant === 'alternative' && band !== 'inactive'
+      ? ALTERNATIVE_FADE[isDark ? 'dark' : 'light']
+      : 0;
+
   const casing = {
-    color: fadeColor(mapColors[band].casing),
+    color: mixColors(mapColors[band].casing, mapColors.halo, fadeShare / 2),
     width: casingWidth,
   };
-  const line = { color: fadeColor(mapColors[band].line), width };
+  const line = {
+    color: mixColors(mapColors[band].line, mapColors.halo, fadeShare),
+    width,
+  };
   switch (band) {
     case 'fair':
       return [casing, line, { color: casing.color, width: width * 0.18 }];

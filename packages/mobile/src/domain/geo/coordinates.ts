@@ -19,3 +19,7 @@ export function getBounds(points: LngLat[]): Bounds {
   }
   return bounds;
 }
+
+export function getCenter({ west, south, east, north }: Bounds): LngLat {
+  return [(west + east) / 2, (south + north) / 2];
+}

@@ -18,31 +18,39 @@ export interface BandRun {
   lengthM: number;
 }
 
-function joinEqualRuns(runs: BandRun[]): BandRun[] {
-  const joinedRuns: BandRun[] = [];
-  for (const run of runs) {
-    const previousRun = joinedRuns.at(-1);
-    if (previousRun?.band === run.band) {
-      previousRun.toIdx = run.toIdx;
-      previousRun.lengthM += run.lengthM;
+/** `bands[i]` is the band of `ranges[i]`. */
+function joinByBand(
+  ranges: Omit<BandRun, 'band'>[],
+  bands: ScoreBand[]
+): BandRun[] {
+  const runs: BandRun[] = [];
+  ranges.forEach(({ fromIdx, toIdx, lengthM }, index) => {
+    const run = runs.at(-1);
+    if (run?.band === bands[index]) {
+      run.toIdx = toIdx;
+      run.lengthM += lengthM;
     } else {
-      joinedRuns.push({ ...run });
+      runs.push({ band: bands[index], fromIdx, toIdx, lengthM });
     }
-  }
-  return joinedRuns;
+  });
+  return runs;
+}
+
+function getWorseBand(band: ScoreBand, otherBand: ScoreBand = band): ScoreBand {
+  return SEVERITY[otherBand] > SEVERITY[band] ? otherBand : band;
 }
 
 /** Gives each run under `minLengthM` the worst band of it and its neighbours. */
 function absorbShortRuns(runs: BandRun[], minLengthM: number): BandRun[] {
-  return runs.map((run, index) => {
-    if (run.lengthM >= minLengthM) {
-      return run;
-    }
-    const [worstRun] = runs
-      .slice(Math.max(0, index - 1), index + 2)
-      .sort((a, b) => SEVERITY[b.band] - SEVERITY[a.band]);
-    return { ...run, band: worstRun.band };
-  });
+  const bands = runs.map(({ band, lengthM }, index) =>
+    lengthM < minLengthM
+      ? getWorseBand(
+          getWorseBand(band, runs[index - 1]?.band),
+          runs[index + 1]?.band
+        )
+      : band
+  );
+  return joinByBand(runs, bands);
 }
 
 /**
@@ -53,17 +61,13 @@ export function getBandRuns(
   segments: ScoredSegment[],
   maxRunCount: number
 ): BandRun[] {
-  let runs = joinEqualRuns(
-    segments.map(({ score, known, fromIdx, toIdx, lengthM }) => ({
-      band: getScoreBand(score, known),
-      fromIdx,
-      toIdx,
-      lengthM,
-    }))
+  let runs = joinByBand(
+    segments,
+    segments.map(({ score, known }) => getScoreBand(score, known))
   );
   let minLengthM = INITIAL_MIN_LENGTH_M;
   while (runs.length > maxRunCount) {
-    runs = joinEqualRuns(absorbShortRuns(runs, minLengthM));
+    runs = absorbShortRuns(runs, minLengthM);
     minLengthM *= MIN_LENGTH_GROWTH;
   }
   return runs;

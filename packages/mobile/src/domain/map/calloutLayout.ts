@@ -1,7 +1,9 @@
 import type { Bounds, LngLat } from '../apiTypes';
-import { getOffsetM, getPointAt, measureLine } from '../geo';
+import { getCenter, getOffsetM, getPointAt, measureLine } from '../geo';
 
 const SAMPLE_COUNT = 40;
+/** More points than this add no visible detail to a route that fits a screen. */
+const MAX_MEASURED_POINT_COUNT = 1000;
 /** Beyond this distance from other routes, a callout is unambiguous. */
 const CLEAR_DISTANCE = 24;
 const COVERED_SAMPLE_COST = 16;
@@ -53,9 +55,11 @@ function createProjection({
 }: CalloutScene): (coordinate: LngLat) => Point {
   const width = viewportSize.width - margin.left - margin.right;
   const height = viewportSize.height - margin.top - margin.bottom;
-  const { west, south, east, north } = bounds;
-  const center: LngLat = [(west + east) / 2, (south + north) / 2];
-  const [halfWidthM, halfHeightM] = getOffsetM(center, [east, north]);
+  const center = getCenter(bounds);
+  const [halfWidthM, halfHeightM] = getOffsetM(center, [
+    bounds.east,
+    bounds.north,
+  ]);
   const pointsPerMetre = Math.min(
     width / Math.max(1, 2 * halfWidthM),
     height / Math.max(1, 2 * halfHeightM)
@@ -70,7 +74,8 @@ function createProjection({
 }
 
 function sampleLine(geometry: LngLat[]): LngLat[] {
-  const line = measureLine(geometry);
+  const stride = Math.ceil(geometry.length / MAX_MEASURED_POINT_COUNT);
+  const line = measureLine(geometry.filter((_, index) => index % stride === 0));
   return Array.from({ length: SAMPLE_COUNT }, (_, index) =>
     getPointAt(line, (line.lengthM * (index + 0.5)) / SAMPLE_COUNT)
   );
@@ -111,10 +116,12 @@ function countCoveredPoints(box: Rectangle, points: Point[]): number {
 }
 
 function getAmbiguity(point: Point, otherRoutePoints: Point[]): number {
-  const distances = otherRoutePoints.map(({ x, y }) =>
-    Math.hypot(x - point.x, y - point.y)
+  const squaredDistance = otherRoutePoints.reduce(
+    (minimum, { x, y }) =>
+      Math.min(minimum, (x - point.x) ** 2 + (y - point.y) ** 2),
+    CLEAR_DISTANCE ** 2
   );
-  return CLEAR_DISTANCE - Math.min(CLEAR_DISTANCE, ...distances);
+  return CLEAR_DISTANCE - Math.sqrt(squaredDistance);
 }
 
 /**

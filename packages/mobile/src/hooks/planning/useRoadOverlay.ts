@@ -11,14 +11,14 @@ import { useLatestResult } from './useLatestResult';
 const DEBOUNCE_MS = 150;
 /** In a larger viewport the streets of a town merge into one blot. */
 const MAX_SPAN_DEG = 0.12;
-const NO_ROADS: OverlayRoad[] = [];
 
 export type OverlayStatus =
   'shown' | 'offline' | 'zoomedOut' | 'uncovered' | 'failed';
 
 interface RoadOverlay {
   status: OverlayStatus;
-  roads: OverlayRoad[];
+  /** The roads to draw, with the viewport that they were loaded for. */
+  content: { roads: OverlayRoad[]; bounds: Bounds } | null;
 }
 
 function isTooLarge({ west, south, east, north }: Bounds): boolean {
@@ -40,6 +40,7 @@ export function useRoadOverlay(viewport: Bounds | null): RoadOverlay {
     load: async () =>
       viewport && {
         profile,
+        bounds: viewport,
         roads: await coverageSource.getRoads(viewport, profile),
       },
     isEnabled: useIsFocused() && isOnline && viewport !== null && !isZoomedOut,
@@ -47,12 +48,15 @@ export function useRoadOverlay(viewport: Bounds | null): RoadOverlay {
   });
 
   if (!isOnline || isZoomedOut) {
-    return { status: isOnline ? 'zoomedOut' : 'offline', roads: NO_ROADS };
+    return { status: isOnline ? 'zoomedOut' : 'offline', content: null };
   }
   // The previous viewport's roads stay while loading. Another vehicle's do not.
-  const roads = value?.profile === profile ? value.roads : NO_ROADS;
-  if (isCurrent && roads.length === 0) {
-    return { status: value ? 'uncovered' : 'failed', roads };
+  const content = value?.profile === profile ? value : null;
+  if (isCurrent && !content) {
+    return { status: 'failed', content };
   }
-  return { status: value?.roads.length === 0 ? 'uncovered' : 'shown', roads };
+  return {
+    status: content?.roads.length === 0 ? 'uncovered' : 'shown',
+    content,
+  };
 }

@@ -43,7 +43,7 @@ export const explanation = {
     caption: 'Taller bars are easier roads',
   },
   narrowest: {
-    title: 'Narrowest: {{street}}',
+    title: 'Narrowest point',
     diagram:
       'A road {{roadWidth}} wide, and your vehicle, {{vehicleWidth}} wide',
     spare: '{{width}} to spare',

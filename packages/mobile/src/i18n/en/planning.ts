@@ -4,7 +4,7 @@ export const planning = {
   droppedPin: 'Dropped pin',
   settings: 'Settings',
   recentre: 'Show my location',
-  hint: 'Search for a place, or touch and hold the map to drive there.',
+  hint: 'Or touch and hold the map to drive there.',
   legend: { label: 'Map legend', blocked: 'Won’t fit' },
   overlay: {
     offline: 'You’re offline: no road scores',

@@ -44,7 +44,7 @@ export const explanation: Translation<typeof english> = {
     caption: 'Barre alte, strade più facili',
   },
   narrowest: {
-    title: 'Punto più stretto: {{street}}',
+    title: 'Punto più stretto',
     diagram:
       'Una strada larga {{roadWidth}} e il tuo veicolo, largo {{vehicleWidth}}',
     spare: '{{width}} liberi',

@@ -7,7 +7,7 @@ export const planning: Translation<typeof english> = {
   droppedPin: 'Segnaposto',
   settings: 'Impostazioni',
   recentre: 'Mostra la mia posizione',
-  hint: 'Cerca un luogo, oppure tieni premuto un punto della mappa.',
+  hint: 'Oppure tieni premuto un punto della mappa.',
   legend: { label: 'Legenda della mappa', blocked: 'Non passi' },
   overlay: {
     offline: 'Sei offline: nessun punteggio',

@@ -20,8 +20,8 @@ function layOutScene(
     })),
     obstacles,
     bounds: getBounds([buildPoint(0, 0), buildPoint(300, 300)]),
-    fittedSize: viewportSize,
-    visibleSize: viewportSize,
+    viewportSize,
+    margin: { top: 0, right: 0, bottom: 0, left: 0 },
   }).map(({ coordinate, side }) => {
     const [eastM, northM] = getOffsetM(buildPoint(), coordinate);
     return { eastM, northM, side };

@@ -22,7 +22,7 @@ import { buildCoverageAreas, buildCoverageLabels } from './coverageOverlay';
 import { buildEndpointMarkers, buildTripMarkers } from './tripMarkers';
 
 /** Between the routes and the edges of the uncovered part of the map. */
-const MARGIN = { top: PIN_SIZE.height, right: 28, bottom: 20, left: 28 };
+const MARGIN = { top: PIN_SIZE.height + 4, right: 28, bottom: 20, left: 28 };
 const MIN_FITTED_HEIGHT = 60;
 
 interface ComparisonMapProps {

@@ -1,5 +1,5 @@
 import type { Bounds, LngLat } from '../../../domain/apiTypes';
-import { addOffset, getBounds, toLngLat } from '../../../domain/geo';
+import { addOffset, getBounds, getCenter, toLngLat } from '../../../domain/geo';
 import { getStretchPoints } from '../../../domain/routes/segmentGroups';
 import { getWalk } from '../../../domain/guidance/itinerary';
 import type { Comparison } from '../../../hooks/planning/useComparison';
@@ -9,11 +9,11 @@ const MIN_RADIUS_M = 60;
 
 /** `points` must not be empty. */
 export function getCameraBounds(points: LngLat[]): Bounds {
-  const { west, south, east, north } = getBounds(points);
-  const center: LngLat = [(west + east) / 2, (south + north) / 2];
+  const bounds = getBounds(points);
+  const center = getCenter(bounds);
   return getBounds([
-    [west, south],
-    [east, north],
+    [bounds.west, bounds.south],
+    [bounds.east, bounds.north],
     addOffset(center, [-MIN_RADIUS_M, -MIN_RADIUS_M]),
     addOffset(center, [MIN_RADIUS_M, MIN_RADIUS_M]),
   ]);

@@ -1,17 +1,16 @@
 """Reads the named elements, addresses and municipalities of OSM files."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass, field
 from pathlib import Path
 from statistics import fmean
 from typing import NamedTuple
 
 import shapely
-from osmium import osm
 from shapely.geometry.base import BaseGeometry
 
 from largo.importer.area_reader import assemble_area, read_line
-from largo.importer.osm_source import OsmSource, read_tags
+from largo.importer.osm_elements import OsmWay
+from largo.importer.osm_source import OsmSource
 from largo.importer.places.tags import (
     classify_place,
     format_address,
@@ -23,8 +22,6 @@ from largo.importer.tags.syntax import Tags
 from largo.road_graph.network import PlaceKind
 
 _PLACE_KEYS = ("name", "addr:housenumber")
-# Reading every node of every building would dominate the import.
-_OUTLINE_SAMPLE_COUNT = 4
 
 
 class Feature(NamedTuple):
@@ -54,17 +51,16 @@ class PlaceReader:
     def read_file(self, path: Path) -> None:
         source = OsmSource(path)
         for node in source.iterate_nodes(_PLACE_KEYS):
-            if (location := node.location).valid():
-                self._add_features(f"n{node.id}", read_tags(node), location.lon, location.lat)
+            self._add_features(f"n{node.id}", node.tags, node.lng, node.lat)
         for way in source.iterate_ways(_PLACE_KEYS):
             self._read_way(way)
         self._read_relations(source)
 
-    def _read_way(self, way: osm.Way) -> None:
-        tags = read_tags(way)
+    def _read_way(self, way: OsmWay) -> None:
+        tags = way.tags
         if is_municipality(tags):
             self._add_municipality(tags, [read_line(way)])
-        position = _locate_way(way.nodes, is_road="highway" in tags and tags.get("area") != "yes")
+        position = _locate_way(way, is_road="highway" in tags and tags.get("area") != "yes")
         if position is not None:
             self._add_features(f"w{way.id}", tags, *position)
 
@@ -72,11 +68,10 @@ class PlaceReader:
         areas = []
         for relation in source.iterate_relations():
             if relation.tags.get("type") in {"multipolygon", "boundary"}:
-                tags = read_tags(relation)
+                tags = relation.tags
                 is_place = "name" in tags and classify_place(tags)
                 if is_place or is_municipality(tags) or format_address(tags):
-                    way_ids = [member.ref for member in relation.members if member.type == "w"]
-                    areas.append((f"r{relation.id}", tags, way_ids))
+                    areas.append((f"r{relation.id}", tags, relation.find_member_ids("w")))
         member_ids = {way_id for _, _, way_ids in areas for way_id in way_ids}
         lines_by_id = {way.id: read_line(way) for way in source.iterate_ways_by_id(member_ids)}
         for element_id, tags, way_ids in areas:
@@ -106,15 +101,14 @@ class PlaceReader:
             )
 
 
-def _locate_way(nodes: osm.WayNodeList, is_road: bool) -> tuple[float, float] | None:
+def _locate_way(way: OsmWay, is_road: bool) -> tuple[float, float] | None:
     """Return a point on a road, or near the centre of an outline. None if no node is located."""
-    count = len(nodes)
-    if count == 0:
+    positions = way.positions.tolist()
+    if not positions:
         return None
-    indices: Iterable[int] = ((count - 1) // 2, count // 2)
-    if not is_road:
-        indices = {part * count // _OUTLINE_SAMPLE_COUNT for part in range(_OUTLINE_SAMPLE_COUNT)}
-    locations = [nodes[index].location for index in indices]
-    if all(location.valid() for location in locations):
-        return fmean([each.lon for each in locations]), fmean([each.lat for each in locations])
-    return next(((node.lon, node.lat) for node in nodes if node.location.valid()), None)
+    if is_road:
+        positions = positions[(len(positions) - 1) // 2 : len(positions) // 2 + 1]
+    elif len(positions) > 1 and positions[0] == positions[-1]:
+        positions.pop()
+    lngs, lats = zip(*positions, strict=True)
+    return fmean(lngs), fmean(lats)

@@ -12,9 +12,9 @@ from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 SAMPLE_SPACING_M = 15.0
 MIN_WINDOW_M = 60.0
 WINDOW_PIXELS = 4
-# Near a portal or an abutment, a raster shows the hillside or the valley and not the road.
-MIN_APPROACH_M = 30.0
-APPROACH_PIXELS = 1.5
+# A raster resolves no slope over less than this distance, nor a road from a portal or an abutment.
+MIN_RESOLUTION_M = 30.0
+RESOLUTION_PIXELS = 1.5
 
 
 def estimate_gradients_percent(
@@ -46,6 +46,12 @@ class _Profile:
         self.chainages_m = chainages_m
         self._stroke_first = np.searchsorted(stroke, stroke, side="left")
         self._stroke_last = np.searchsorted(stroke, stroke, side="right") - 1
+        self.distances_m = chainages_m - chainages_m[self._stroke_first]
+
+    def compute_end_distances_m(self) -> FloatArray:
+        remaining_m = self.chainages_m[self._stroke_last] - self.chainages_m
+        end_distances_m: FloatArray = np.minimum(self.distances_m, remaining_m)
+        return end_distances_m
 
     def find_windows(self, radius_m: FloatArray) -> tuple[IntArray, IntArray]:
         """Return the first and last sample of the same stroke within radius_m of each sample."""
@@ -78,14 +84,16 @@ def _compute_slopes(
     profile: _Profile, heights_m: FloatArray, pixel_sizes_m: FloatArray, is_off_ground: BoolArray
 ) -> FloatArray:
     window_m = np.maximum(WINDOW_PIXELS * pixel_sizes_m, MIN_WINDOW_M)
-    approach_m = np.maximum(APPROACH_PIXELS * pixel_sizes_m, MIN_APPROACH_M)
-    is_on_ground = profile.compute_moving_means(is_off_ground.astype(float), approach_m) == 0
+    resolution_m = np.maximum(RESOLUTION_PIXELS * pixel_sizes_m, MIN_RESOLUTION_M)
+    is_on_ground = profile.compute_moving_means(is_off_ground.astype(float), resolution_m) == 0
     road_heights_m = profile.interpolate_gaps(heights_m, is_on_ground & np.isfinite(heights_m))
-    smoothed_m = profile.compute_moving_means(road_heights_m, window_m / 4)
-    positions_m = profile.compute_moving_means(profile.chainages_m, window_m / 4)
+    # A window that the end of a stroke cuts on one side would flatten a short, steep street.
+    smoothing_radius_m = np.minimum(window_m / 4, profile.compute_end_distances_m())
+    smoothed_m = profile.compute_moving_means(road_heights_m, smoothing_radius_m)
+    positions_m = profile.compute_moving_means(profile.distances_m, smoothing_radius_m)
     first, last = profile.find_windows(window_m / 2)
     # The lower bound keeps noise on a very short stroke from becoming a steep slope.
-    run_m = np.maximum(positions_m[last] - positions_m[first], window_m / 3)
+    run_m = np.maximum(positions_m[last] - positions_m[first], resolution_m)
     slopes: FloatArray = np.abs(smoothed_m[last] - smoothed_m[first]) / run_m
     return slopes
 

@@ -2,6 +2,7 @@
 
 import re
 from datetime import date
+from mmap import ACCESS_READ, mmap
 from pathlib import Path
 
 import osmium
@@ -9,7 +10,10 @@ import osmium
 from largo.importer.errors import SourceError
 
 _EXCERPT_SIZE_BYTES = 4096
-_NEGATIVE_ID = re.compile(rb"""(\s(?:id|ref)=["'])-(\d+)""")
+# The parser of libosmium rejects what Overpass adds for "out center" and for members in "out geom".
+_OVERPASS_GEOMETRY = re.compile(rb"<center [^>]*>|(<member [^>]*>)(?:\s*<nd[^>]*>)+")
+# Editors give new elements negative ids, which osmium's location index cannot hold.
+_NEGATIVE_ID = re.compile(rb"""( (?:id|ref)=["'])-(\d+)""")
 # Far above every id of the OSM database.
 _RENUMBERED_ID_OFFSET = 5 * 10**12
 _OVERPASS_DATE = re.compile(rb'osm_base="(\d{4}-\d\d-\d\d)')
@@ -25,9 +29,9 @@ def open_osm_file(path: Path) -> osmium.io.File | osmium.io.FileBuffer:
     if error := _OVERPASS_ERROR.search(tail):
         cause = error[1].decode(errors="replace").strip()
         raise SourceError(f"{path.name} is an incomplete Overpass export: {cause}")
-    # Editors give new elements negative ids, which osmium's location index cannot hold.
-    if file_format == "osm" and (b"JOSM" in head or _NEGATIVE_ID.search(head)):
-        return osmium.io.FileBuffer(_NEGATIVE_ID.sub(_renumber_id, path.read_bytes()), file_format)
+    if file_format == "osm" and _needs_normalization(path):
+        content = _NEGATIVE_ID.sub(_renumber_id, _OVERPASS_GEOMETRY.sub(rb"\1", path.read_bytes()))
+        return osmium.io.FileBuffer(content, file_format)
     # libosmium treats a relative name such as "-" or "http:x" as a stream or a URL.
     return osmium.io.File(str(path.absolute()), file_format)
 
@@ -64,6 +68,11 @@ def _detect_format(head: bytes) -> str | None:
     if head.startswith(b"BZh"):
         return "osm.bz2"
     return "osm" if re.search(rb"<osm[\s>]", head) else None
+
+
+def _needs_normalization(path: Path) -> bool:
+    with path.open("rb") as stream, mmap(stream.fileno(), 0, access=ACCESS_READ) as content:
+        return any(pattern.search(content) for pattern in (_OVERPASS_GEOMETRY, _NEGATIVE_ID))
 
 
 def _renumber_id(match: re.Match[bytes]) -> bytes:

@@ -11,6 +11,8 @@ from largo.road_graph.projection import MetricProjection
 from largo.road_graph.ranges import expand_ranges
 
 TARGET_SEGMENT_LENGTH_M = 200
+# Within this radius, the projection changes a measured width by less than 1%.
+MAX_REGION_RADIUS_KM = 1500
 _VERTEX_SNAP_TOLERANCE_M = 20
 
 
@@ -29,12 +31,24 @@ def build_segment_graph(ways: list[Way]) -> SegmentGraph:
     return SegmentGraph(
         ways=ways,
         nodes=nodes,
-        projection=MetricProjection(nodes.vertices),
+        projection=_build_projection(nodes.vertices),
         node_indices=node_indices,
         offsets=np.append(first_links + np.arange(len(first_links)), len(node_indices)),
         way_index=links.way[first_links],
         start_node_id=nodes.osm_id[links.start[first_links]],
     )
+
+
+def _build_projection(vertices: IntArray) -> MetricProjection:
+    projection = MetricProjection(vertices)
+    corners = projection.project_vertices(np.array([vertices.min(axis=0), vertices.max(axis=0)]))
+    radius_km = np.hypot(*corners.T).max() / 1000
+    if radius_km > MAX_REGION_RADIUS_KM:
+        raise SourceError(
+            f"The roads reach {radius_km:.0f} km from their centre, "
+            f"and one dataset may reach {MAX_REGION_RADIUS_KM} km"
+        )
+    return projection
 
 
 def split_long_segments(graph: SegmentGraph) -> SegmentGraph:

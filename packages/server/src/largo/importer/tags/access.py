@@ -62,7 +62,10 @@ def find_access_clauses(tags: Tags, direction: Direction) -> list[Clause]:
 def parse_access_rules(tags: Tags, direction: Direction) -> list[RestrictionRule]:
     """Return the closures, and the limits that are written as "no @ (weight > 3.5)"."""
     clauses = find_access_clauses(tags, direction)
-    return [_build_rule(clause) for clause in clauses if parse_access(clause.value) != Access.OPEN]
+    rules = [_build_rule(clause) for clause in clauses if parse_access(clause.value) != Access.OPEN]
+    if Clause("yes", "destination") in clauses:
+        return [replace(rule, exempts_destination=True) for rule in rules]
+    return rules
 
 
 def find_oneway_closures(tags: Tags) -> set[Direction]:

@@ -1,6 +1,7 @@
 """Barriers, closures and limits on a node of a road."""
 
 from dataclasses import replace
+from functools import lru_cache
 
 from largo.importer.tags.access import (
     ACCESS_KEYS,
@@ -18,12 +19,12 @@ NODE_RULE_KEYS = {
     "historic",
     "parking",
     "motorhome",
+    "maxheight:physical",
+    "maxwidth:physical",
     *(
-        f"{key}{physical}{direction}{conditional}"
+        f"{key}{suffix}"
         for key in (*ACCESS_KEYS, *LIMIT_KINDS)
-        for physical in ("", ":physical")
-        for direction in ("", ":forward", ":backward")
-        for conditional in ("", ":conditional")
+        for suffix in ("", ":forward", ":backward", ":conditional")
     ),
 }
 
@@ -43,10 +44,14 @@ _GATES = {"gate", "lift_gate", "swing_gate", "sliding_gate", "sliding_beam", "ha
 
 
 def has_node_rules(tags: Tags) -> bool:
-    return not NODE_RULE_KEYS.isdisjoint(tags) and bool(
-        parse_node_rules(tags, "forward", is_major=False)
-        or parse_node_rules(tags, "backward", is_major=False)
-    )
+    return not NODE_RULE_KEYS.isdisjoint(tags) and _has_rules(tuple(tags.items()))
+
+
+@lru_cache(maxsize=1_000)
+def _has_rules(tag_items: tuple[tuple[str, str], ...]) -> bool:
+    tags = dict(tag_items)
+    directions: list[Direction] = ["forward", "backward"]
+    return any(parse_node_rules(tags, direction, is_major=False) for direction in directions)
 
 
 def parse_node_rules(tags: Tags, direction: Direction, is_major: bool) -> list[RestrictionRule]:

@@ -32,7 +32,7 @@ def test_decoding_restores_the_vertices():
         ("???", "no longitude"),
         ("??\0?", "character outside"),
         ("??è?", "character outside"),
-        ("~" * 20 + "??", "more than 7 characters"),
+        ("~" * 20 + "??", "too long"),
         (polyline.encode([(91, 0)], precision=6), "out of range"),
     ],
 )

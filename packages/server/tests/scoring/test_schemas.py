@@ -23,12 +23,13 @@ def test_invalid_geometry_is_refused_by_field(geometry):
     assert error["loc"] == ("routes", 0, "geometry")
 
 
-def test_routes_over_the_total_length_are_refused():
-    geometry = polyline.encode([(37.3, 14.2), (37.34, 14.2)] * 2000, precision=6)
+@pytest.mark.parametrize(("route_count", "step_count"), [(1, 1000), (5, 800)])
+def test_routes_over_a_length_limit_are_refused(route_count, step_count):
+    geometry = polyline.encode([(37.3, 14.2), (37.34, 14.2)] * (step_count // 2), precision=6)
 
-    error = get_first_error(ScoreRequest, routes=[{"id": "a", "geometry": geometry}])
+    error = get_first_error(ScoreRequest, routes=[{"id": "a", "geometry": geometry}] * route_count)
 
-    assert "routes must total at most" in error["msg"]
+    assert "routes must be at most" in error["msg"]
 
 
 @pytest.mark.parametrize("change", [{"east": 14.3}, {"east": 13.9}, {"north": 38}, {"north": 36}])

@@ -62,13 +62,16 @@ def _select_segments(context: ScoringContext, bounds: Bounds) -> IntArray:
         ]
     )
     in_box = graph.spatial_index.find_segments_in_box(*corners.min(axis=0), *corners.max(axis=0))
+    # In index order, the lookups below read memory sequentially.
+    in_box.sort()
     is_drivable = graph.segments.allows_forward[in_box] | graph.segments.allows_backward[in_box]
     segments: IntArray = in_box[is_drivable & (context.area_index[in_box] != NO_AREA)]
     if len(segments) <= MAX_SEGMENT_COUNT:
         return segments
-    offsets_m = graph.points[graph.network.vertex_offsets[segments]] - corners.mean(axis=0)
-    distances_m = np.hypot(*offsets_m.T)
-    ranks = graph.segments.road_class[segments] + distances_m / (distances_m.max() + 1)
+    xs, ys = graph.points.take(graph.network.vertex_offsets[segments], axis=0).T
+    center_x, center_y = corners.mean(axis=0)
+    squared_distances = (xs - center_x) ** 2 + (ys - center_y) ** 2
+    ranks = graph.segments.road_class[segments] + squared_distances / (squared_distances.max() + 1)
     return segments[np.argpartition(ranks, MAX_SEGMENT_COUNT)[:MAX_SEGMENT_COUNT]]
 
 

@@ -24,8 +24,9 @@ class RouteLine:
     def find_matchable_steps(self) -> BoolArray:
         return np.diff(self.distances_m) <= MAX_MATCHED_STEP_M
 
-    def get_matchable_length_m(self) -> float:
-        return float(np.diff(self.distances_m)[self.find_matchable_steps()].sum())
+    def compute_capped_length_km(self) -> float:
+        """Return the length with no step over MAX_MATCHED_STEP_M, which bounds matching time."""
+        return float(np.minimum(np.diff(self.distances_m), MAX_MATCHED_STEP_M).sum() / 1000)
 
 
 def measure_line(vertices: IntArray) -> RouteLine:

@@ -20,6 +20,7 @@ from largo.schemas import (
 from largo.scoring.route_line import RouteLine, measure_line
 
 MAX_POINT_COUNT = 250_000
+MAX_ROUTE_LENGTH_KM = 4_000
 MAX_TOTAL_LENGTH_KM = 15_000
 MAX_BOUNDS_SPAN_DEG = 0.25
 
@@ -130,11 +131,12 @@ class ScoreRequest(ApiModel):
 
     @field_validator("routes")
     @classmethod
-    def check_total_length(cls, routes: list[RouteGeometry]) -> list[RouteGeometry]:
-        length_km = sum(route.line.get_matchable_length_m() for route in routes) / 1000
-        if length_km > MAX_TOTAL_LENGTH_KM:
+    def check_lengths(cls, routes: list[RouteGeometry]) -> list[RouteGeometry]:
+        lengths_km = [round(route.line.compute_capped_length_km()) for route in routes]
+        if max(lengths_km) > MAX_ROUTE_LENGTH_KM or sum(lengths_km) > MAX_TOTAL_LENGTH_KM:
             raise ValueError(
-                f"routes must total at most {MAX_TOTAL_LENGTH_KM} km, got {length_km:.0f}"
+                f"routes must be at most {MAX_ROUTE_LENGTH_KM} km each and "
+                f"{MAX_TOTAL_LENGTH_KM} km in all, got {lengths_km}"
             )
         return routes
 

@@ -1,5 +1,6 @@
 """Merges segments into few polylines, for a map that draws each polyline as its own view."""
 
+from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
@@ -41,8 +42,13 @@ def merge_segments(graph: RoadGraph, segments: IntArray, may_retrace: bool) -> l
     # Some stroke must end at each junction of odd degree, so starting there wastes none.
     roots = np.argsort(degrees % 2 == 0, kind="stable")
     walk, stroke_starts = _walk_depth_first(subgraph, roots, may_retrace)
-    lengths_m = np.add.reduceat(graph.segments.length_m[edges[walk] >> 1], stroke_starts)
-    return list(map(Stroke, np.split(edges[walk], stroke_starts[1:]), lengths_m.tolist()))
+    walked_edges = edges[walk]
+    lengths_m = np.add.reduceat(graph.segments.length_m[walked_edges >> 1], stroke_starts)
+    ranges = pairwise([*stroke_starts.tolist(), len(walk)])
+    return [
+        Stroke(walked_edges[start:end], length_m)
+        for (start, end), length_m in zip(ranges, lengths_m.tolist(), strict=True)
+    ]
 
 
 def build_stroke_vertices(

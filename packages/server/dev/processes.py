@@ -99,8 +99,8 @@ def build_api_process(
     return replace(build_largo_process(settings, log_path, *arguments), is_ready=is_healthy)
 
 
-def create_loopback_client() -> httpx.Client:
-    base_url = f"http://127.0.0.1:{find_free_port()}"
+def create_loopback_client(port: int) -> httpx.Client:
+    base_url = f"http://127.0.0.1:{port}"
     return httpx.Client(base_url=base_url, timeout=DEFAULT_TIMEOUT_S, trust_env=False)
 
 

@@ -49,7 +49,7 @@ def build_settings(database_url, redis_url, data_directory):
 def build_town_document():
     document = OsmDocument()
     add_road(document, [(0, 0), (150, 0)], name="Via Roma", width="7")
-    add_road(document, [(150, 0), (150, 150), (0, 150), (0, 0)], name="Via Etnea", width="7")
+    add_road(document, [(150, 0), (600, 0)], name="Via Etnea", width="7")
     return document
 
 

@@ -1,5 +1,6 @@
 """Runs CPU-bound requests outside the event loop."""
 
+import asyncio
 from collections.abc import Callable
 from typing import TypeVarTuple
 
@@ -19,15 +20,16 @@ Arguments = TypeVarTuple("Arguments")
 class ComputePool:
     def __init__(self, max_queued_requests: int) -> None:
         self._limiter = anyio.CapacityLimiter(THREAD_COUNT)
-        self._max_queued_requests = max_queued_requests
+        self._slots = asyncio.Semaphore(THREAD_COUNT + max_queued_requests)
 
     async def compute_response(
         self, compute: Callable[[*Arguments], ApiModel], *arguments: *Arguments
     ) -> Response:
         """Serialise the result in the same thread. FastAPI does not validate a Response again."""
-        if self._limiter.statistics().tasks_waiting >= self._max_queued_requests:
+        if self._slots.locked():
             raise build_limit_error("Too many requests are waiting.", retry_after_s=1)
-        body = await anyio.to_thread.run_sync(
-            lambda: compute(*arguments).model_dump_json(by_alias=True), limiter=self._limiter
-        )
+        async with self._slots:
+            body = await anyio.to_thread.run_sync(
+                lambda: compute(*arguments).model_dump_json(by_alias=True), limiter=self._limiter
+            )
         return Response(body, media_type="application/json")

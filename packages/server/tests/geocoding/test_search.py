@@ -102,6 +102,13 @@ def test_prefix_finds_the_street_while_typing(query):
     assert list_results(query)[0] == ("Via Giuseppe Garibaldi", "Enna")
 
 
+def test_misspelt_town_is_found_beside_a_place_with_that_spelling():
+    hotel = build_place("Villa Ena", "Enna", PlaceKind.HOTEL)
+    index = PlaceIndex([build_place("Enna", "Enna", PlaceKind.TOWN), hotel])
+
+    assert ("Enna", None) in list_results("ena", index)
+
+
 def test_surname_finds_the_street_in_the_named_town():
     assert list_results("Via Garibaldi, Noto")[0] == ("Via Giuseppe Garibaldi", "Noto")
 

@@ -25,7 +25,6 @@ MIN_REQUIRED_LENGTH = 3
 _POSTCODE_PATTERN = re.compile(r"\b\d{5}\b")
 _TERM_PATTERN = re.compile(f"{HOUSE_NUMBER_PATTERN.pattern}|{WORD_PATTERN.pattern}")
 _JOINED_STREET_TYPE_PATTERN = re.compile(r"\b(corso|piazza|vicolo|via)(?=[a-z]{4})")
-
 _GIVEN_NAME_PATTERN = re.compile(rf"\b(?:{'|'.join(GIVEN_NAMES)})(?= +[a-z]{{2}})")
 
 

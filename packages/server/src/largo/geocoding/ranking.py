@@ -30,8 +30,8 @@ NAMED_KIND_BONUS = 0.2
 TOWN_SIZE_BONUS = 0.1
 DISTANCE_PENALTY = 0.1
 
-# An entry whose relevance is this far under the best is noise.
-MAX_RELEVANCE_GAP = 0.3
+# An entry whose relevance is this far under the best is noise. One typo costs less.
+MAX_RELEVANCE_GAP = 0.42
 WHOLE_NAME_COVERAGE = 0.75
 KILOMETRES_PER_DEGREE = 111.2
 

@@ -62,8 +62,6 @@ def _select_segments(context: ScoringContext, bounds: Bounds) -> IntArray:
         ]
     )
     in_box = graph.spatial_index.find_segments_in_box(*corners.min(axis=0), *corners.max(axis=0))
-    # In index order, the lookups below read memory sequentially.
-    in_box.sort()
     is_drivable = graph.segments.allows_forward[in_box] | graph.segments.allows_backward[in_box]
     segments: IntArray = in_box[is_drivable & (context.area_index[in_box] != NO_AREA)]
     if len(segments) <= MAX_SEGMENT_COUNT:

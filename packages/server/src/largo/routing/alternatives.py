@@ -6,7 +6,7 @@ import numpy as np
 
 from largo.arrays import FloatArray, IntArray
 from largo.routing.arrival import Arrival
-from largo.routing.costs import CostFunction
+from largo.routing.costs import CostFunction, TurnCosts
 from largo.routing.departure import Departure
 from largo.routing.durations import MANEUVER_DURATIONS_S
 from largo.routing.router import Router
@@ -14,10 +14,10 @@ from largo.routing.schemas import RouteKind
 from largo.routing.search import Path
 from largo.routing.turn_table import find_turns
 
-# At this weight, 100 m of a road that scores 75 is worth a detour of 25 s.
-COMFORT_WEIGHT_S_PER_M = 1.0
-# A tight corner is as uncomfortable as this length of a road that scores 0.
-TIGHT_TURN_DISCOMFORT_M = 60
+# At this weight, 100 m of a road that scores 75 is worth a detour of 50 s.
+COMFORT_WEIGHT_S_PER_M = 2.0
+# The discomfort of driving a town street. It converts a weight to a factor on turn costs.
+TYPICAL_DISCOMFORT_M_PER_S = 1.5
 MINOR_ROAD_FACTOR = 6.0
 MAX_WEIGHT_REFINEMENTS = 4
 MAX_CANDIDATE_COUNT = 5
@@ -45,7 +45,8 @@ def find_alternatives(
     comfort, *other_comforts = _find_comfort_drives(
         router, departure, arrival, fastest, max_extra_s
     )
-    main_function = arrival.cost_function._replace(minor_road_factor=MINOR_ROAD_FACTOR)
+    main_function = _scale_turn_costs(arrival.cost_function, MINOR_ROAD_FACTOR)
+    main_function = main_function._replace(minor_road_factor=MINOR_ROAD_FACTOR)
     main = find_drive(router, departure, arrival, main_function)
 
     drives: list[tuple[RouteKind, Drive]] = [("fastest", fastest), ("comfort", comfort)]
@@ -77,11 +78,9 @@ def _find_comfort_drives(
     """
 
     def find_weighted_drive(weight: float) -> Drive:
-        turn_costs = arrival.cost_function.turn_costs
-        tight_cost = turn_costs.tight + weight * TIGHT_TURN_DISCOMFORT_M
-        cost_function = arrival.cost_function._replace(
-            discomfort_weight_s_per_m=weight, turn_costs=turn_costs._replace(tight=tight_cost)
-        )
+        factor = 1 + weight * TYPICAL_DISCOMFORT_M_PER_S
+        cost_function = _scale_turn_costs(arrival.cost_function, factor)
+        cost_function = cost_function._replace(discomfort_weight_s_per_m=weight)
         return find_drive(router, departure, arrival, cost_function)
 
     max_duration_s = round(fastest.duration_s) + max_extra_s
@@ -104,6 +103,12 @@ def _find_comfort_drives(
     return [in_time, *found]
 
 
+def _scale_turn_costs(cost_function: CostFunction, factor: float) -> CostFunction:
+    """Where roads cost more, a U-turn or a tight corner must not become the cheap option."""
+    turn_costs = TurnCosts._make(cost * factor for cost in cost_function.turn_costs)
+    return cost_function._replace(turn_costs=turn_costs)
+
+
 def _measure_discomfort_m(router: Router, drive: Drive) -> float:
     return float(router.profile.discomforts_m[drive.states] @ drive.shares)
 
@@ -111,7 +116,7 @@ def _measure_discomfort_m(router: Router, drive: Drive) -> float:
 def _build_drive(router: Router, departure: Departure, arrival: Arrival, path: Path) -> Drive:
     start = departure.starts[path.source_index]
     end_fraction = float(arrival.seeds.fractions[path.target_index])
-    states = np.concatenate([start.states[:-1], path.states])
+    states = np.concatenate([start.states, path.states[1:]])
     shares = np.ones(len(states))
     shares[-1] = end_fraction
     shares[0] -= start.fraction

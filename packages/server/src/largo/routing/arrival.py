@@ -8,17 +8,18 @@ import numpy as np
 from largo.arrays import IntArray
 from largo.road_graph.network import CarPark
 from largo.routing.costs import RELAXED, STRICT, CostFunction
-from largo.routing.reachability import find_leavable_states
 from largo.routing.router import Router
 from largo.routing.search import Path, Seeds, select_seeds
 from largo.routing.snapping import ON_ROAD_DISTANCE_M
 from largo.routing.stops import Stops, list_walking_stops
 from largo.routing.trip_ends import TripEnd
-from largo.routing.walking import WalkTree, build_walk_tree, find_walk_root
+from largo.routing.walking import WalkTree, find_walk_root
 
 # A walk up to this length is preferred to any marginal road.
 SHORT_WALK_M = 500
 MAX_WALK_M = 1500
+# A road serves a destination directly unless a footway is this much nearer, as above a cliff.
+FRONTAGE_DISTANCE_M = 20
 
 
 @dataclass(frozen=True)
@@ -38,17 +39,12 @@ def choose_arrival(
     router: Router, sources: Seeds, destination: TripEnd, destination_stops: Stops, component: int
 ) -> Arrival | None:
     """Return the best stop that the vehicle can both reach and leave, or None if there is none."""
-    enclave_limit = router.get_enclave_limit(component)
     passes = _list_passes(router, sources, destination, destination_stops)
     for cost_function, stops, max_walk_m in passes:
         is_usable = router.profile.flags[stops.seeds.states] & cost_function.forbidden_flags == 0
         indices = np.flatnonzero(is_usable & (stops.walks_m[stops.rows] <= max_walk_m))
         states = stops.seeds.states[indices]
-        indices = indices[
-            find_leavable_states(
-                router.table, router.profile, cost_function, states, sources.states, enclave_limit
-            )
-        ]
+        indices = indices[router.find_leavable_states(cost_function, states, sources, component)]
         path = router.find_path(cost_function, sources, select_seeds(stops.seeds, indices))
         if path is not None:
             return _build_arrival(router, cost_function, stops, indices, path)
@@ -59,16 +55,15 @@ def _list_passes(
     router: Router, sources: Seeds, destination: TripEnd, destination_stops: Stops
 ) -> Iterator[tuple[CostFunction, Stops, float]]:
     """Yield the cost function, the stops and the longest walk of each attempt, lazily."""
-    yield STRICT, destination_stops, ON_ROAD_DISTANCE_M
+    yield STRICT, destination_stops, FRONTAGE_DISTANCE_M
     origin_segment = router.table.state_edges[sources.states[0]] >> 1
     root = find_walk_root(router.search_graph, destination.point, origin_segment)
-    if root is None:
-        return
-    tree = build_walk_tree(router.search_graph, root, SHORT_WALK_M)
-    yield STRICT, list_walking_stops(router, tree), SHORT_WALK_M
-    yield RELAXED, destination_stops, ON_ROAD_DISTANCE_M
-    tree = build_walk_tree(router.search_graph, root, MAX_WALK_M)
-    yield RELAXED, list_walking_stops(router, tree), MAX_WALK_M
+    direct_m = min(root.distance_m[0] + FRONTAGE_DISTANCE_M, ON_ROAD_DISTANCE_M)
+    if destination_stops.walks_m.max() > FRONTAGE_DISTANCE_M:
+        yield STRICT, destination_stops, direct_m
+    yield STRICT, list_walking_stops(router, root, SHORT_WALK_M), SHORT_WALK_M
+    yield RELAXED, destination_stops, direct_m
+    yield RELAXED, list_walking_stops(router, root, MAX_WALK_M), MAX_WALK_M
 
 
 def _build_arrival(

@@ -1,9 +1,9 @@
 """Describes a drive as a candidate route: geometry, steps, segments and hazards."""
 
 from hashlib import blake2b
+from itertools import starmap
 
 import numpy as np
-from pydantic import TypeAdapter
 
 from largo.arrays import IntArray
 from largo.road_graph.graph import RoadGraph
@@ -17,8 +17,6 @@ from largo.routing.router import Router
 from largo.routing.schemas import CandidateRoute, CandidateSegment, RouteKind, RouteWarning
 from largo.routing.steps.builder import build_steps
 from largo.schemas import Language
-
-SEGMENTS_ADAPTER = TypeAdapter(list[CandidateSegment])
 
 
 def build_candidate(
@@ -74,10 +72,7 @@ def _list_segments(graph: RoadGraph, path: RoutePath) -> list[CandidateSegment]:
         graph.segments.is_tunnel[segments].tolist(),
         strict=True,
     )
-    return SEGMENTS_ADAPTER.validate_python(
-        {"segmentId": id_, "fromIdx": start, "toIdx": end, "streetName": name, "isTunnel": tunnel}
-        for id_, start, end, name, tunnel in rows
-    )
+    return list(starmap(CandidateSegment, rows))
 
 
 def _list_warnings(flags: IntArray, turn_kinds: IntArray) -> list[RouteWarning]:

@@ -24,8 +24,8 @@ IMPASSABLE = BLOCKED | BARRIER | AVOIDED
 # Turn kinds, in the order of the fields of TurnCosts.
 PLAIN_TURN, TIGHT_TURN, U_TURN, CARRIAGEWAY_REVERSAL, MARGINAL_TURN, IMPOSSIBLE_TURN = range(6)
 
-# A state with one of penalised_flags costs this much, plus a multiple of its duration.
-PENALTY_S = 120.0
+# A state with one of penalised_flags costs this much, plus a multiple of its usual cost.
+PENALTY_S = 600.0
 PENALTY_FACTOR = 10.0
 
 
@@ -68,7 +68,7 @@ class CostFunction(NamedTuple):
 
 
 STRICT = CostFunction(IMPASSABLE | CLOSED | MARGINAL)
-RELAXED = CostFunction(IMPASSABLE | CLOSED, MARGINAL, turn_costs=TurnCosts(marginal=600.0))
+RELAXED = CostFunction(IMPASSABLE | CLOSED, MARGINAL, turn_costs=TurnCosts(marginal=PENALTY_S))
 
 
 @njit(nogil=True, cache=True)
@@ -79,7 +79,7 @@ def compute_state_cost(
     factor = cost_function.minor_road_factor if flags & MINOR_ROAD else 1.0
     cost = factor * duration_s + cost_function.discomfort_weight_s_per_m * discomfort_m
     if flags & cost_function.penalised_flags:
-        cost += PENALTY_S + PENALTY_FACTOR * duration_s
+        return PENALTY_S + PENALTY_FACTOR * cost
     return cost
 
 

@@ -5,11 +5,11 @@ from typing import NamedTuple
 
 import numpy as np
 
-from largo.arrays import FloatArray, IntArray
+from largo.arrays import FloatArray
 from largo.road_graph.projection import compute_bearing_changes_deg, compute_bearings_deg
 from largo.road_graph.spatial_index import NearbyPoints
 from largo.routing import costs
-from largo.routing.reachability import find_exit_path
+from largo.routing.exits import find_exit
 from largo.routing.router import Router
 from largo.routing.schemas import MoveReason
 from largo.routing.search import Seeds
@@ -29,13 +29,12 @@ POSITION_TOLERANCE_M = 5.0
 AGAINST_HEADING_COST_S = 3600.0
 
 RESTRICTED = costs.CLOSED | costs.MARGINAL | costs.AVOIDED
-EXIT_FUNCTION = costs.RELAXED._replace(forbidden_flags=costs.IMPASSABLE)
 
 
 class Start(NamedTuple):
     """Fixed first states of a route. There are several only on the way out of an enclave."""
 
-    states: IntArray
+    states: list[int]
     # The position on the first state.
     fraction: float
     # Up to where the search takes over.
@@ -121,33 +120,24 @@ def _list_road_starts(
         cost = AGAINST_HEADING_COST_S if mismatches_deg[side] > 90 else 0.0
         if flags & RESTRICTED:
             cost += costs.PENALTY_FACTOR * (1 - fraction) * float(router.profile.durations_s[state])
-        starts.append(Start(np.array([state]), fraction, cost))
+        starts.append(Start([state], fraction, cost))
     return starts
 
 
 def _add_exits(router: Router, starts: list[Start], enclave_limit: int) -> list[Start]:
     """Add the shortest ways out of an enclave. Return no start if the vehicle is trapped."""
     is_restricted = any(router.profile.flags[start.states[0]] & RESTRICTED for start in starts)
-    limit = max(enclave_limit, int(is_restricted))
+    onward_counts = (router.count_onward_states(start.states[0]) for start in starts)
+    if not is_restricted and any(count >= enclave_limit for count in onward_counts):
+        return starts
     exits = []
     for start in starts:
-        cost, states = find_exit_path(
-            router.table, router.profile, EXIT_FUNCTION, costs.STRICT, int(start.states[0]), limit
-        )
-        if len(states) == 1 and not is_restricted:
-            return starts
-        if len(states) and not _passes_limit_in_transit(router, states):
+        cost, states = find_exit(router, start.states[0], max(enclave_limit, 1))
+        if states:
             exits.append(Start(states, start.fraction, start.cost + costs.PENALTY_FACTOR * cost))
     if enclave_limit and not exits:
         return []
     return starts + [start for start in exits if len(start.states) > 1]
-
-
-def _passes_limit_in_transit(router: Router, states: IntArray) -> bool:
-    """A size limit with an exception for local traffic binds after the first unrestricted road."""
-    flags = router.profile.flags[states]
-    is_open = flags & (RESTRICTED | costs.DESTINATION_ONLY) == 0
-    return bool((flags[np.logical_or.accumulate(is_open)] & costs.LOCAL_LIMIT).any())
 
 
 def _find_move_reason(

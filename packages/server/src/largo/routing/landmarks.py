@@ -29,7 +29,7 @@ class Landmarks(NamedTuple):
 def build_landmarks(
     graph: RoadGraph, state_edges: IntArray, components: IntArray, min_durations_s: FloatArray
 ) -> Landmarks:
-    """components and min_durations_s have one element per segment.
+    """components has one element per segment, and min_durations_s one per state.
 
     Each component is divided into sectors around its centre, and the outermost junction of each
     sector is a landmark.
@@ -38,7 +38,7 @@ def build_landmarks(
         [graph.edge_start_junction[state_edges], graph.edge_end_junction[state_edges]]
     )
     start_rows, end_rows = _renumber_junctions(junctions)
-    forward = _build_tick_matrix(start_rows, end_rows, min_durations_s[state_edges >> 1])
+    forward = _build_tick_matrix(start_rows, end_rows, min_durations_s)
     backward = forward.T.tocsr()
     row_edges = np.empty(forward.shape[0], dtype=np.int32)
     row_edges[start_rows], row_edges[end_rows] = state_edges, state_edges ^ 1

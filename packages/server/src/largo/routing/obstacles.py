@@ -1,5 +1,7 @@
 """Names the restrictions that lengthen a route, or keep a vehicle from its destination."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from largo.arrays import IntArray
@@ -37,15 +39,20 @@ def find_avoided_restrictions(
     router: Router, departure: Departure, arrival: Arrival, fastest: Drive
 ) -> list[AvoidedRestriction]:
     """Return what an unrestricted car meets between the same ends, once per kind and street."""
-    drive = find_drive(router, departure, arrival, UNRESTRICTED)
+    car_profile = router.profile._replace(durations_s=router.search_graph.min_durations_s)
+    drive = find_drive(replace(router, profile=car_profile), departure, arrival, UNRESTRICTED)
     states = drive.states[router.profile.flags[drive.states] & OBSTACLES != 0]
-    if not len(states) or drive.duration_s >= fastest.duration_s:
+    if not len(states):
         return []
     edges = router.table.state_edges[states[~np.isin(states, fastest.states)]]
     edge_rules = list_edge_rules(router.context, router.vehicle, edges)
     edge_rules.sort(key=lambda edge_rule: (-edge_rule.fit, edge_rule.rule.value or 0))
 
-    extra_min = round((fastest.duration_s - drive.duration_s) / 60)
+    # The vehicle's lower speed is no part of the cost of a detour.
+    delays_s = router.profile.durations_s[fastest.states] - car_profile.durations_s[fastest.states]
+    extra_min = max(
+        0, round((fastest.duration_s - delays_s @ fastest.shares - drive.duration_s) / 60)
+    )
     avoided: dict[tuple[str, str | None], AvoidedRestriction] = {}
     for position, rule, _ in edge_rules:
         edge = int(edges[position])

@@ -52,13 +52,13 @@ class ProfileCache:
         search_graph, context = self._search_graph, self._context
         edges = search_graph.table.state_edges.astype(np.intp)
         segments = edges >> 1
-        durations_s = search_graph.min_durations_s / compute_speed_shares(context, vehicle)
+        speed_shares = compute_speed_shares(context, vehicle)[segments]
         flags = _compute_edge_flags(context, vehicle)[edges].astype(np.uint16)
         limited = search_graph.local_limit_states
         flags[limited[flags[limited] & costs.DESTINATION_ONLY != 0]] |= costs.LOCAL_LIMIT
         return Profile(
             flags=flags,
-            durations_s=durations_s[segments],
+            durations_s=search_graph.min_durations_s / speed_shares,
             discomforts_m=_compute_discomforts_m(context, vehicle, preferences)[segments],
             turn_kinds=self._classify_turns(vehicle),
             turn_delays_s=search_graph.turn_delays_s,

@@ -1,7 +1,5 @@
 """Bounded local searches that tell whether a vehicle can drive away from a state."""
 
-from heapq import heappop, heappush
-
 import numpy as np
 from numba import njit
 
@@ -11,14 +9,16 @@ from largo.routing.costs import (
     IMPOSSIBLE_TURN,
     CostFunction,
     Profile,
-    compute_state_cost,
     get_forbidden_flags,
 )
+from largo.routing.labels import Labels
 from largo.routing.turn_table import FORWARD, NO_STATE, TurnTable
 
 # A vehicle that can reach this many states is on the open network.
 OPEN_NETWORK_STATE_COUNT = 500
 MAX_ENCLAVE_SHARE = 0.1
+# The two rows of Labels.is_settled serve as marks.
+SEEN, EXIT = range(2)
 
 
 def compute_enclave_limit(component_state_count: int) -> int:
@@ -32,48 +32,6 @@ def compute_enclave_limit(component_state_count: int) -> int:
 
 
 @njit(nogil=True, cache=True)
-def find_exit_path(
-    table: TurnTable,
-    profile: Profile,
-    exit_function: CostFunction,
-    onward_function: CostFunction,
-    start: int,
-    enclave_limit: int,
-) -> tuple[float, IntArray]:
-    """Return the cost and states of the cheapest path, by exit_function, out of an enclave.
-
-    The path begins with start, which its cost omits. It ends with the first state from which
-    onward_function reaches enclave_limit states, and is empty if there is no such state.
-    """
-    flags, durations_s, discomforts_m, turn_kinds, turn_delays_s = profile
-    parents = {NO_STATE: NO_STATE}
-    queue = [(0.0, start, NO_STATE)]
-    while queue:
-        cost, state, parent = heappop(queue)
-        if state in parents:
-            continue
-        parents[state] = parent
-        count, _ = _explore(
-            table, profile, onward_function, state, enclave_limit, {NO_STATE}, False
-        )
-        is_mid_run = state != start and flags[state] & onward_function.end_only_flags != 0
-        if count >= enclave_limit and not is_mid_run:
-            states = [state]
-            while states[-1] != start:
-                states.append(parents[states[-1]])
-            return cost, np.array(states[::-1])
-        for turn in range(table.offsets[FORWARD, state], table.offsets[FORWARD, state + 1]):
-            after = int(np.int64(table.neighbours[FORWARD, turn]))
-            step_cost = turn_delays_s[turn] + exit_function.turn_costs[turn_kinds[turn]]
-            step_cost += compute_state_cost(
-                exit_function, flags[after], durations_s[after], discomforts_m[after]
-            )
-            if step_cost < np.inf and not flags[after] & exit_function.forbidden_flags:
-                heappush(queue, (cost + step_cost, after, state))
-    return np.inf, np.empty(0, dtype=np.int64)
-
-
-@njit(nogil=True, cache=True)
 def find_leavable_states(
     table: TurnTable,
     profile: Profile,
@@ -81,55 +39,73 @@ def find_leavable_states(
     states: IntArray,
     origin_states: IntArray,
     enclave_limit: int,
+    labels: Labels,
 ) -> BoolArray:
-    """Return which of states lead on to the open network, or back to one of origin_states."""
-    exits = set(origin_states)
-    is_leavable = np.zeros(len(states), dtype=np.bool_)
-    for index in range(len(states)):
-        count, met_obstacle = _explore(
-            table, profile, cost_function, states[index], OPEN_NETWORK_STATE_COUNT, exits, True
+    """Return which of states lead on to the open network, or back to one of origin_states.
+
+    Whatever the size of the component, a state is a trap if obstacles cut it off from most of
+    what the origin reaches.
+    """
+    is_exit = labels.is_settled[EXIT]
+    origin_count, _ = count_reachable_states(
+        table, profile, cost_function, origin_states[0], labels, may_reverse=True
+    )
+    trap_limit = max(enclave_limit, origin_count // 2)
+    is_leavable = np.empty(len(states), dtype=np.bool_)
+    for state in origin_states:
+        is_exit[state] = True
+    for index, state in enumerate(states):
+        count, met_obstacle = count_reachable_states(
+            table, profile, cost_function, state, labels, may_reverse=True
         )
-        if count >= (OPEN_NETWORK_STATE_COUNT if met_obstacle else enclave_limit):
-            is_leavable[index] = True
-        if count >= OPEN_NETWORK_STATE_COUNT:
-            exits.add(states[index])
+        is_leavable[index] = count >= (trap_limit if met_obstacle else enclave_limit)
+        is_exit[state] = count == OPEN_NETWORK_STATE_COUNT
+    for marked_states in (origin_states, states):
+        for state in marked_states:
+            is_exit[state] = False
     return is_leavable
 
 
 @njit(nogil=True, cache=True)
-def _explore(
+def count_reachable_states(
     table: TurnTable,
     profile: Profile,
     cost_function: CostFunction,
     start: int,
-    limit: int,
-    exits: set[int],
+    labels: Labels,
     may_reverse: bool,
 ) -> tuple[int, bool]:
     """Return how many further states start leads to, and whether an obstacle was met.
 
-    The count is limit as soon as that many states, or one of exits, are reached.
+    The count is OPEN_NETWORK_STATE_COUNT as soon as that many states, or an exit, are reached.
     """
-    flags, turn_kinds = profile.flags, profile.turn_kinds
-    seen, queue = {start}, [start]
-    met_obstacle = False
+    flags, turn_kinds, marks = profile.flags, profile.turn_kinds, labels.is_settled
+    queue, size = labels.queued_states, 0
+    is_open = met_obstacle = False
 
     def visit_state(state: int) -> None:
-        if state not in seen:
-            seen.add(state)
-            queue.append(state)
+        nonlocal size
+        if not marks[SEEN, state]:
+            marks[SEEN, state], queue[size] = True, state
+            size += 1
 
-    for state in queue:
-        if state in exits or len(queue) > limit:
-            return limit, met_obstacle
-        forbidden = get_forbidden_flags(cost_function, flags[state])
+    visit_state(start)
+    position = 0
+    while position < size and not is_open:
+        state = queue[position]
+        position += 1
+        forbidden_flags = get_forbidden_flags(cost_function, flags[state])
         for turn in range(table.offsets[FORWARD, state], table.offsets[FORWARD, state + 1]):
-            after = int(np.int64(table.neighbours[FORWARD, turn]))
-            if cost_function.turn_costs[turn_kinds[turn]] < np.inf and not flags[after] & forbidden:
+            after = table.neighbours[FORWARD, turn]
+            can_turn = cost_function.turn_costs[turn_kinds[turn]] < np.inf
+            if can_turn and not flags[after] & forbidden_flags:
                 visit_state(after)
             elif turn_kinds[turn] != IMPOSSIBLE_TURN:
                 met_obstacle = True
-        reverse = int(np.int64(table.edge_first_states[table.state_edges[state] ^ 1]))
-        if may_reverse and reverse != NO_STATE and not flags[reverse] & (forbidden | CONFINED):
+        reverse = table.edge_first_states[table.state_edges[state] ^ 1] if may_reverse else NO_STATE
+        if reverse != NO_STATE and not flags[reverse] & (forbidden_flags | CONFINED):
             visit_state(reverse)
-    return len(queue) - 1, met_obstacle
+        is_open = marks[EXIT, state] or size > OPEN_NETWORK_STATE_COUNT
+    for position in range(size):
+        marks[SEEN, queue[position]] = False
+    return OPEN_NETWORK_STATE_COUNT if is_open else size - 1, met_obstacle

@@ -1,8 +1,9 @@
 """Requests and results of route planning."""
 
+from dataclasses import dataclass
 from typing import Annotated, Literal, TypeAlias
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from largo.schemas import (
     ApiModel,
@@ -73,7 +74,10 @@ class Step(ApiModel):
     exit_number: int | None
 
 
-class CandidateSegment(ApiModel):
+# A route has hundreds, and a dataclass is built several times faster than a model.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class CandidateSegment:
     segment_id: str
     from_idx: int
     to_idx: int

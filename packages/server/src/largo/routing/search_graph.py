@@ -30,7 +30,6 @@ class SearchGraph:
         self.turn_kinds, self.turn_delays_s = classify_turns(graph, *list_turn_edges(self.table))
 
         # Per segment.
-        self.min_durations_s = compute_min_durations_s(graph.segments)
         self.is_drivable = find_drivable_segments(graph)
         self.is_walkable: BoolArray = graph.segments.road_class != RoadClass.MOTORWAY
         self.allows_stop = self.is_walkable & ~graph.segments.is_tunnel
@@ -38,6 +37,8 @@ class SearchGraph:
         self.walking_components = _label_components(graph, self.is_drivable | self.is_walkable)
 
         edges = self.table.state_edges
+        # Per state.
+        self.min_durations_s = compute_min_durations_s(graph.segments)[edges >> 1]
         self.component_state_counts = np.bincount(self.driving_components[edges >> 1])
         self.landmarks = build_landmarks(
             graph, edges, self.driving_components, self.min_durations_s

@@ -12,7 +12,7 @@ from largo.routing.router import Router
 from largo.routing.search import Seeds
 from largo.routing.snapping import EdgePoints, list_edge_points, select_points
 from largo.routing.trip_ends import TripEnd, widen_end
-from largo.routing.walking import WalkTree, measure_walks_m
+from largo.routing.walking import WalkTree, build_walk_tree, measure_walks_m
 from largo.scoring.fit import Fit, classify_rule
 
 # The driver gives five minutes of driving for 100 m less to walk.
@@ -53,11 +53,12 @@ def list_destination_stops(router: Router, destination: TripEnd, component: int)
     return None
 
 
-def list_walking_stops(router: Router, tree: WalkTree) -> Stops:
-    """Return the stops of a walk tree: car parks that fit, the root, and the junctions."""
+def list_walking_stops(router: Router, root: NearbyPoints, max_walk_m: float) -> Stops:
+    """Return the car parks that fit, root itself, and the junctions within a walk of root."""
+    tree = build_walk_tree(router.search_graph, root, max_walk_m)
     car_parks, car_park_points, car_park_walks_m = _list_car_parks(router, tree)
     root_row = len(car_parks)
-    root_points = list_edge_points(tree.root)
+    root_points = list_edge_points(root)
     junction_points = _list_junction_points(router, tree.junctions)
     groups = (
         list_edge_points(car_park_points),
@@ -66,7 +67,7 @@ def list_walking_stops(router: Router, tree: WalkTree) -> Stops:
     )
     points = EdgePoints._make(map(np.concatenate, zip(*groups, strict=True)))
 
-    walks_m = np.concatenate([car_park_walks_m, tree.root.distance_m, tree.distances_m])
+    walks_m = np.concatenate([car_park_walks_m, root.distance_m, tree.distances_m])
     counted_m = walks_m.copy()
     discounts_m = car_park_walks_m * (1 - CAR_PARK_WALK_SHARE)
     counted_m[:root_row] -= np.minimum(discounts_m, MAX_CAR_PARK_DISCOUNT_M)

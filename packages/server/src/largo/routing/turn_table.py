@@ -93,11 +93,12 @@ def list_turn_edges(table: TurnTable) -> tuple[IntArray, IntArray]:
 @njit(nogil=True, cache=True)
 def find_turns(table: TurnTable, states: IntArray) -> IntArray:
     """Return the turn between each two consecutive states of a path."""
-    turns = table.offsets[FORWARD][states[:-1]]
+    turns = np.empty(len(states) - 1, dtype=np.int64)
     for index in range(len(turns)):
+        turns[index] = table.offsets[FORWARD, states[index]]
         while table.neighbours[FORWARD, turns[index]] != states[index + 1]:
             turns[index] += 1
-    return np.asarray(turns)
+    return turns
 
 
 def _number_via_copies(rules: TurnRules) -> dict[EdgeSequence, int]:

@@ -29,7 +29,7 @@ class WalkTree:
 
 def find_walk_root(
     search_graph: SearchGraph, destination: FloatArray, origin_segment: int
-) -> NearbyPoints | None:
+) -> NearbyPoints:
     """Return the nearest point on a surface road or footway that connects to origin_segment."""
     components = search_graph.walking_components
     for radius_m in SNAP_RADII_M:
@@ -37,7 +37,7 @@ def find_walk_root(
         rows = np.flatnonzero(components[ways.segment] == components[origin_segment])
         if len(rows):
             return select_points(ways, rows[:1])
-    return None
+    raise ValueError(f"no way within {SNAP_RADII_M[-1]} m connects to segment {origin_segment}")
 
 
 def build_walk_tree(search_graph: SearchGraph, root: NearbyPoints, max_walk_m: float) -> WalkTree:

@@ -1,4 +1,7 @@
-"""The `largo` command."""
+"""The `largo` command.
+
+A command that needs the importer imports it when it runs, so that `serve` does not load GDAL.
+"""
 
 import typer
 

@@ -16,7 +16,6 @@ from largo.importer.download import fetch_source
 from largo.importer.extract import Bounds
 from largo.importer.progress import ProgressCallback
 from largo.settings import Settings
-from largo.updates.roads import RoadSources, import_roads
 from largo.updates.summary_text import format_summary
 
 commands = typer.Typer(no_args_is_help=True)
@@ -49,6 +48,8 @@ def _import_sources(
     coverage_path: Path | None = None,
     bounds: Bounds | None = None,
 ) -> None:
+    from largo.updates.roads import RoadSources, import_roads
+
     settings = Settings()
     with _create_download_directory(settings) as directory, begin_update(settings) as session:
         with show_progress() as on_progress:

@@ -11,7 +11,7 @@ from largo.api.app import create_app
 from largo.api.server import run_server
 from largo.cli.database import check_database
 from largo.db.migration import migrate_database
-from largo.jobs.worker import WorkerPool, run_worker
+from largo.jobs.queue import WorkerPool
 from largo.settings import Settings
 
 commands = typer.Typer()
@@ -35,6 +35,8 @@ def start_worker(
     pool: Annotated[WorkerPool, typer.Option(help="Use solo on macOS.")] = "prefork",
 ) -> None:
     """Run the background worker and its periodic sweep."""
+    from largo.jobs.worker import run_worker
+
     check_database(Settings())
     run_worker(pool)
 

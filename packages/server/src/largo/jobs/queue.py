@@ -2,12 +2,15 @@
 
 import logging
 from enum import StrEnum, auto
+from typing import Literal, TypeAlias
 
 from celery import Celery
 from kombu.exceptions import OperationalError
 
 from largo.notifications import REDIS_TIMEOUT_S
 from largo.settings import Settings
+
+WorkerPool: TypeAlias = Literal["prefork", "solo"]
 
 BROKER_READ_TIMEOUT_S = 5
 

@@ -1,17 +1,13 @@
 """The Celery worker. Each task is idempotent, so any number of workers may run."""
 
-from typing import Literal, TypeAlias
-
 from celery import Celery
 
 from largo.db.engine import begin_session, open_engine
 from largo.jobs.cleanup import clean_up_storage
-from largo.jobs.queue import TaskName, create_celery
+from largo.jobs.queue import TaskName, WorkerPool, create_celery
 from largo.jobs.runner import run_queued_jobs
 from largo.settings import Settings
 from largo.sharing.deletion import clear_deleted_installs
-
-WorkerPool: TypeAlias = Literal["prefork", "solo"]
 
 # One process clears deleted installs while the other runs an import.
 PROCESS_COUNT = 2

@@ -70,16 +70,18 @@ def test_loop_road_is_not_a_hairpin(tags):
     assert not build_segments(build_arc(radius_m=12, turn_deg=360), tags).has_hairpin.any()
 
 
-def test_turn_at_a_junction_is_not_a_bend():
-    document = build_street(points=[(0, 0), (50, 0), (50, 50)])
+@pytest.mark.parametrize("highway", ["residential", "secondary"])
+def test_turn_at_a_junction_is_not_a_bend(highway):
+    document = build_street(points=[(0, 0), (50, 0), (50, 50)], highway=highway)
     add_road(document, [(50, 0), (100, 0)])
 
     assert np.isnan(build_network(document).segments.bend_radius_m).all()
 
 
-def test_merging_carriageways_are_not_a_hairpin():
+@pytest.mark.parametrize("highway", ["residential", "motorway_link"])
+def test_merging_carriageways_are_not_a_hairpin(highway):
     document = build_street(points=[(0, 0), (100, 0)])
-    add_road(document, [(-80, -8), (0, 0)], oneway="yes")
-    add_road(document, [(0, 0), (-80, 8)], oneway="yes")
+    add_road(document, [(-80, -8), (0, 0)], highway=highway, oneway="yes")
+    add_road(document, [(0, 0), (-80, 8)], highway=highway, oneway="yes")
 
     assert not build_network(document).segments.has_hairpin.any()

@@ -2,13 +2,14 @@
 
 import numpy as np
 
-from largo.arrays import FloatArray, IntArray
+from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.importer.polylines import Polylines, Samples
 from largo.importer.segment_graph import SegmentGraph
+from largo.road_graph.network import RoadClass
 from largo.road_graph.projection import compute_bearing_changes_deg, compute_bearings_deg
 from largo.road_graph.ranges import expand_ranges
 
-# A sharper change of direction between equal roads is a turn at a junction, and not a bend.
+# A sharper change of direction at a junction is a turn, and not a bend.
 MAX_DEFLECTION_DEG = 50
 _BEARING_DISTANCE_M = 5.0
 _NO_EDGE = -1
@@ -52,11 +53,8 @@ def _find_successors(graph: SegmentGraph) -> IntArray:
     edge_class = np.repeat(graph.get_column("road_class", int), 2)
     is_roundabout = np.repeat(graph.get_column("is_roundabout", bool), 2)
     class_steps = edge_class[to_edges] - edge_class[from_edges]
-    exit_counts = np.bincount(from_edges)[from_edges]
-    peer_counts = np.bincount(from_edges, weights=class_steps <= 0)[from_edges]
-    is_through_road = (exit_counts == 1) | ((class_steps == 0) & (peer_counts == 1))
     deflections_deg = _compute_deflections_deg(graph)
-    is_continuous = is_through_road | (deflections_deg <= MAX_DEFLECTION_DEG)
+    is_continuous = _find_through_roads(graph, edge_class) | (deflections_deg <= MAX_DEFLECTION_DEG)
     is_continuous &= is_traversable & (is_roundabout[from_edges] == is_roundabout[to_edges])
 
     pairs = np.lexsort([deflections_deg, np.abs(class_steps)])
@@ -67,6 +65,22 @@ def _find_successors(graph: SegmentGraph) -> IntArray:
     is_mutual = successors[successors[edges] ^ 1] == edges ^ 1
     successors[edges[~is_mutual]] = _NO_EDGE
     return successors
+
+
+def _find_through_roads(graph: SegmentGraph, edge_class: IntArray) -> BoolArray:
+    """Return the edge pairs that are one road at any angle.
+
+    Either no other road meets them, or only driveways and tracks join a two-way road.
+    """
+    from_edges, to_edges = graph.edge_pairs
+    is_street = edge_class < RoadClass.SERVICE
+    is_two_way_street = is_street & graph.is_edge_allowed.reshape(-1, 2).all(axis=1).repeat(2)
+    exit_counts = np.bincount(from_edges)[from_edges]
+    street_exit_counts = np.bincount(from_edges, weights=is_street[to_edges])[from_edges]
+    is_through_road: BoolArray = (exit_counts == 1) | (
+        (street_exit_counts == 1) & is_two_way_street[from_edges] & is_two_way_street[to_edges]
+    )
+    return is_through_road
 
 
 def _compute_deflections_deg(graph: SegmentGraph) -> FloatArray:

@@ -31,6 +31,9 @@ jest.mock('@react-native-community/geolocation', () => ({
 }));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-background-actions', () => ({}));
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB' }],
+}));
 jest.mock('react-native-tts', () => ({ addListener: jest.fn() }));
 
 const sendRequest = jest.fn().mockRejectedValue(new AxiosError());

@@ -1,6 +1,7 @@
-import { createContext, useContext, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren } from 'react';
 
 import type { Services } from '../services/services';
+import { useRequiredContext } from './useRequiredContext';
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -12,9 +13,5 @@ export function ServicesProvider({
 }
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices must be called inside ServicesProvider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

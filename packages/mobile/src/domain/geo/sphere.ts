@@ -1,7 +1,7 @@
 import type { LngLat } from '../apiTypes';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export type OffsetM = [eastM: number, northM: number];

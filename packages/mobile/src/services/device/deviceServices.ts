@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../services';
 import { createConnectivity } from './connectivity';
 import { createGuidanceRuntime } from './guidanceRuntime';
+import { getDeviceLocale } from './locale';
 import { DeviceLocationSource } from './location/DeviceLocationSource';
 import { createMapView } from './map/createMapView';
 import { createSpeaker } from './speaker';
@@ -20,6 +21,6 @@ export function createDeviceServices(
     connectivity: createConnectivity(),
     // iOS excludes the default store from backups, unlike createAsyncStorage.
     keyValueStore: AsyncStorage,
-    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    locale: getDeviceLocale(),
   };
 }

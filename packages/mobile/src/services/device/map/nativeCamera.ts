@@ -1,12 +1,12 @@
 import type { Camera, default as MapView } from 'react-native-maps';
 
 import type { Bounds } from '../../../domain/apiTypes';
+import { getCenter, RADIANS_PER_DEGREE } from '../../../domain/geo';
 import type { MapCamera } from '../../mapView';
 import { toLatLng } from './latLng';
 import { getMetresPerPoint } from './mapScale';
 
 const MAPKIT_FIELD_OF_VIEW_DEG = 30;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const INITIAL_BOUNDS_ZOOM = 14;
 
 type CenterCamera = Extract<MapCamera, { kind: 'center' }>;
@@ -51,11 +51,10 @@ export function buildInitialCamera(
   if (camera.kind === 'center') {
     return toNativeCamera(camera, mapHeight);
   }
-  const { west, south, east, north } = camera.bounds;
   return toNativeCamera(
     {
       kind: 'center',
-      center: [(west + east) / 2, (south + north) / 2],
+      center: getCenter(camera.bounds),
       zoom: INITIAL_BOUNDS_ZOOM,
     },
     mapHeight

@@ -2,7 +2,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 
 import type { DriveSimulator } from './driveSimulator';
 
-const PLAYBACK_RATES = [1, 2, 4, 8, 16, 32];
+const PLAYBACK_RATES = [1, 2, 4, 8, 16, 64];
 
 interface SimulatorControlsProps {
   simulator: DriveSimulator;

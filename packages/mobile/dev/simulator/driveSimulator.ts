@@ -20,6 +20,7 @@ import {
 } from './simulatedVehicle';
 
 const FIX_INTERVAL_MS = 1000;
+const MAX_TICKS_PER_SECOND = 4;
 
 export interface SimulatorState {
   /** The route under guidance. */
@@ -107,11 +108,19 @@ export class DriveSimulator {
     }
   }
 
+  /** Fast playback emits fixes in batches, so that it outruns rendering. */
   private scheduleTick(): void {
-    setTimeout(() => {
-      this.scheduleTick();
-      this.advanceTime();
-    }, FIX_INTERVAL_MS / this.state.playbackRate);
+    const { playbackRate } = this.state;
+    const fixCount = Math.ceil(playbackRate / MAX_TICKS_PER_SECOND);
+    setTimeout(
+      () => {
+        this.scheduleTick();
+        for (let index = 0; index < fixCount; index++) {
+          this.advanceTime();
+        }
+      },
+      (fixCount * FIX_INTERVAL_MS) / playbackRate
+    );
   }
 
   private advanceTime(): void {

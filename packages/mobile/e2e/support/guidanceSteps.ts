@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import type { RouteKind } from '../../src/domain/apiTypes';
 import { planTrip, startRoute } from './planningSteps';
 import type { PreviewApp } from './PreviewApp';
 
@@ -18,14 +19,14 @@ export function getGuidanceButton({ page }: PreviewApp, name: string) {
 export async function startGuidance(
   app: PreviewApp,
   label: string,
-  kind: Parameters<typeof startRoute>[1] = 'comfort'
+  kind: RouteKind = 'comfort'
 ) {
   await planTrip(app, { label });
   await startRoute(app, kind);
   await expect(getGuidanceButton(app, app.t('guidance:end'))).toBeVisible();
 }
 
-export async function playDrive({ panel }: PreviewApp, playbackRate: number) {
+async function playDrive({ panel }: PreviewApp, playbackRate: number) {
   await panel.getByLabel('Speed').selectOption(String(playbackRate));
   await panel.getByRole('button', { name: 'Play' }).click();
 }
@@ -45,7 +46,7 @@ export async function driveUntilPrompt(app: PreviewApp, promptCount: number) {
 }
 
 export async function driveToArrival(app: PreviewApp) {
-  await playDrive(app, 32);
+  await playDrive(app, 64);
   await getGuidanceButton(app, app.t('guidance:arrival.done')).waitFor({
     timeout: DRIVE_TIMEOUT_MS,
   });

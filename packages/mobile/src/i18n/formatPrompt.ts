@@ -37,6 +37,7 @@ export function formatPrompt(
       });
     case 'turnAround':
     case 'rerouting':
+    case 'closedZone':
       return t(prompt.kind);
     case 'rerouteFailed':
       return t(`rerouteFailed.${prompt.failure}`);

@@ -10,6 +10,7 @@ import type { DriveSnapshot } from '../../services/guidance/guidanceController';
 import type { MapLine, MapPadding } from '../../services/mapView';
 import { useTheme } from '../../theme/useTheme';
 import { AppMap } from '../map/AppMap';
+import { PIN_SIZE } from '../map/MapPin';
 import {
   buildInactiveLines,
   buildRouteLines,
@@ -26,6 +27,7 @@ import {
 const CAMERA_DURATION_MS = 1000;
 /** The vehicle's distance above the panel, in points. */
 const VEHICLE_OFFSET = 125;
+const ARRIVAL_MARGIN = 24;
 
 interface GuidanceMapProps {
   drive: DriveSnapshot;
@@ -90,7 +92,14 @@ function useRouteLines(
 function useMapPadding(panelHeight: number, hasArrived: boolean): MapPadding {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const bandTop = height - panelHeight - 2 * VEHICLE_OFFSET;
-  const top = hasArrived ? insets.top : Math.max(insets.top, bandTop);
+  if (hasArrived) {
+    return {
+      top: insets.top + ARRIVAL_MARGIN + PIN_SIZE.height,
+      right: ARRIVAL_MARGIN,
+      bottom: panelHeight + ARRIVAL_MARGIN,
+      left: ARRIVAL_MARGIN,
+    };
+  }
+  const top = Math.max(insets.top, height - panelHeight - 2 * VEHICLE_OFFSET);
   return { top, right: 0, bottom: panelHeight, left: 0 };
 }

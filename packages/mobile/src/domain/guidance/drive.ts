@@ -11,7 +11,7 @@ import { replaceRoute, type Itinerary, type ItineraryRoute } from './itinerary';
 import type { Prompt } from './prompt';
 import {
   filterPromptsDuringReroute,
-  getWalkPrompts,
+  getNewRoutePrompts,
   needsNewRoute,
   type Reroute,
   type RerouteFailure,
@@ -82,8 +82,8 @@ export function applyNewRoute(
   const update = fix
     ? applyFix(rerouted, fix)
     : { drive: rerouted, prompts: [] };
-  const walkPrompts = getWalkPrompts(drive.itinerary, itinerary);
-  return { ...update, prompts: [...update.prompts, ...walkPrompts] };
+  const routePrompts = getNewRoutePrompts(drive.itinerary, itinerary);
+  return { ...update, prompts: [...update.prompts, ...routePrompts] };
 }
 
 /** Excludes `road` for the rest of the trip. */

@@ -10,6 +10,7 @@ export type Prompt =
   | { kind: 'joinRoute'; distanceM: number }
   | { kind: 'turnAround' }
   | { kind: 'rerouting' }
+  | { kind: 'closedZone' }
   | { kind: 'longerWalk'; distanceM: number }
   | { kind: 'rerouteFailed'; failure: RerouteFailure }
   | { kind: 'arrival' };

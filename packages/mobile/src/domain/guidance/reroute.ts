@@ -47,11 +47,19 @@ export function filterPromptsDuringReroute(prompts: Prompt[]): Prompt[] {
   return prompts.filter(({ kind }) => kind === 'hazard');
 }
 
-/** Tells the driver if a new route ends further from the destination. */
-export function getWalkPrompts(previous: Itinerary, next: Itinerary): Prompt[] {
+/** What the route cards would have said, since a reroute shows none. */
+export function getNewRoutePrompts(
+  previous: Itinerary,
+  next: Itinerary
+): Prompt[] {
+  const prompts: Prompt[] = [];
+  if (next.route.candidate.warnings.includes('leaves_closed_zone')) {
+    prompts.push({ kind: 'closedZone' });
+  }
   const previousM = getWalk(previous)?.walkDistanceM ?? 0;
   const distanceM = getWalk(next)?.walkDistanceM ?? 0;
-  return distanceM - previousM >= MIN_ANNOUNCED_WALK_INCREASE_M
-    ? [{ kind: 'longerWalk', distanceM }]
-    : [];
+  if (distanceM - previousM >= MIN_ANNOUNCED_WALK_INCREASE_M) {
+    prompts.push({ kind: 'longerWalk', distanceM });
+  }
+  return prompts;
 }

@@ -1,4 +1,9 @@
-import { findProjections, toLngLat, type MeasuredLine } from '../geo';
+import {
+  findProjections,
+  toLngLat,
+  type LineProjection,
+  type MeasuredLine,
+} from '../geo';
 import type { LocationFix } from '../locationFix';
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
 import { getPositionErrorM } from './fixQuality';
@@ -28,11 +33,11 @@ export function findRouteEntryM(
   const radiusM = Math.max(maxDistanceM, OFF_ROUTE_DISTANCE_M);
   const range = { fromM: 0, toM: line.lengthM };
   const projections = findProjections(line, toLngLat(fix), radiusM, range);
+  const isOpposite = (projection: LineProjection) =>
+    isOppositeHeading(line, projection, headingDeg);
   const matches = findPlausibleMatches(
     line,
-    projections.filter(
-      projection => !isOppositeHeading(line, projection, headingDeg)
-    ),
+    projections.filter(projection => !isOpposite(projection)),
     {
       expectedAlongM,
       alongErrorM: ENTRY_ALONG_ERROR_M,
@@ -46,9 +51,9 @@ export function findRouteEntryM(
     return null;
   }
   // Driving one leg of a switchback backwards has the heading of the next.
-  const hasNearerEdge = projections.some(
-    ({ lateralM }) =>
-      match.lateralM - lateralM > NEARER_EDGE_FACTOR * fix.accuracyM
+  const maxNearerM = match.lateralM - NEARER_EDGE_FACTOR * fix.accuracyM;
+  const isWrongWay = projections.some(
+    projection => projection.lateralM < maxNearerM && isOpposite(projection)
   );
-  return hasNearerEdge ? null : match.alongM;
+  return isWrongWay ? null : match.alongM;
 }

@@ -47,13 +47,10 @@ function useDrivingCamera(
   guidance: GuidanceState,
   frozenCamera: MapCamera | null
 ): MapCamera {
-  const { route, tracking } = guidance;
   const pose = getVehiclePose(guidance);
-  const [lng, lat] = pose?.point ?? route.line.points[0];
+  const [lng, lat] = pose?.point ?? guidance.route.line.points[0];
   const headingDeg = pose?.headingDeg ?? 0;
-  // The planned speed changes once per step, so the zoom does not oscillate.
-  const speedMps = getPlannedSpeedMps(route, getAlongM(tracking));
-  const zoom = Math.max(MIN_ZOOM, MAX_ZOOM - ZOOM_PER_MPS * speedMps);
+  const zoom = getZoom(guidance);
   return useMemo(
     () =>
       frozenCamera ?? {
@@ -65,6 +62,16 @@ function useDrivingCamera(
       },
     [frozenCamera, lng, lat, zoom, headingDeg]
   );
+}
+
+/** Off the route, the view widens to show the way back. */
+function getZoom({ route, tracking }: GuidanceState): number {
+  if (tracking.status === 'offRoute') {
+    return MIN_ZOOM;
+  }
+  // The planned speed changes once per step, so the zoom does not oscillate.
+  const speedMps = getPlannedSpeedMps(route, getAlongM(tracking));
+  return Math.max(MIN_ZOOM, MAX_ZOOM - ZOOM_PER_MPS * speedMps);
 }
 
 function getArrivalCamera(

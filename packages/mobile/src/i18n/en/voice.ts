@@ -12,6 +12,7 @@ export const voice = {
     unreachable: 'Can’t get a new route without a connection. Trying again',
     noRoute: 'No other route fits your vehicle from here. Trying again',
   },
+  closedZone: 'You are on a restricted road. This route leads out of it',
   longerWalk: 'The new route ends with a walk of {{distance}}',
   arrival: 'You have arrived at {{destination}}',
   arrivalWithWalk: 'Park here, then walk {{distance}} to {{destination}}',

@@ -14,6 +14,8 @@ export const voice: Translation<typeof english> = {
     unreachable: 'Senza connessione non posso ricalcolare il percorso. Riprovo',
     noRoute: 'Da qui non ci sono altri percorsi adatti al tuo veicolo. Riprovo',
   },
+  closedZone:
+    'Sei su una strada ad accesso limitato. Questo percorso ti porta fuori',
   longerWalk: 'Il nuovo percorso termina con {{distance}} a piedi',
   arrival: 'Sei a destinazione: {{destination}}',
   arrivalWithWalk:

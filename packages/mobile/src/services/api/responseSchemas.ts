@@ -19,7 +19,10 @@ export const routePlanSchema = zRoutesResponse
     },
   }))
   .refine(plan =>
-    plan.candidates.every(({ geometry }) => geometry.length >= 2)
+    plan.candidates.every(
+      ({ geometry, steps, segments }) =>
+        geometry.length >= 2 && steps.length >= 2 && segments.length >= 1
+    )
   );
 
 export const overlayRoadsSchema = zRoadsResponse.transform(

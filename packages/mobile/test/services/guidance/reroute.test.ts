@@ -109,6 +109,19 @@ it('says when the new route ends with a walk', async () => {
   );
 });
 
+it('says when the driver has strayed into a closed zone', async () => {
+  const { services, planRoutes } = await startController();
+  planRoutes.mockResolvedValue(
+    buildRoutePlan({
+      candidates: [{ ...newRoute, warnings: ['leaves_closed_zone'] }],
+    })
+  );
+
+  await emitTraces(services, approach, missedTurn);
+
+  expect(services.speaker.getSpokenTexts().at(-1)).toMatch(/restricted road/);
+});
+
 describe('offline', () => {
   async function missTurnOffline() {
     const setup = await startController();

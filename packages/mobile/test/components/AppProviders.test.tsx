@@ -52,14 +52,14 @@ describe('after a failed read', () => {
 
 it('recovers from a render error on retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const MapView = jest.fn((): null => {
+  const MapView = jest.fn().mockImplementation(() => {
     throw new Error('Render failed');
   });
   await renderApp({ ...services, MapView });
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   consoleError.mockRestore();
 
-  MapView.mockImplementation(() => null);
+  MapView.mockImplementation(services.MapView);
   await pressButton('Try again');
 
   expect(screen.getByText('Family van')).toBeOnTheScreen();

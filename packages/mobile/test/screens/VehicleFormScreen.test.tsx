@@ -146,7 +146,7 @@ describe('a saved vehicle', () => {
     await submitFields({ Height: '2.25' });
 
     expect(screen.getByText('2.25 m')).toBeOnTheScreen();
-    expect(screen.getByText('Custom')).toBeOnTheScreen();
+    expect(screen.getByText('· Custom')).toBeOnTheScreen();
   });
 
   it('is deleted after confirmation', async () => {

@@ -52,6 +52,7 @@ export function ExtraTimeGroup({
           tapToSeek
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.border}
+          thumbSize={28}
           thumbTintColor={colors.primary}
           style={styles.slider}
           onSlidingStart={setDraggedMinutes}

@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
@@ -35,9 +35,16 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+/** Toasts sit above a screen's bottom buttons, clear of the next maneuver. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  const bottomOffset = useBottomPadding() + sizes.button.large + spacing.lg;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 function ToastCard({ icon, tone, text }: ToastCardProps): ReactElement {
@@ -54,14 +61,15 @@ function ToastCard({ icon, tone, text }: ToastCardProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
     paddingRight: spacing.lg,
-    borderRadius: radii.banner,
-    backgroundColor: colors.surface,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
     ...shadows.floating,
   },
   text: { flexShrink: 1 },

@@ -25,12 +25,7 @@ export function ActiveVehicleCard({
   return (
     <Card isSelected style={styles.card}>
       <View style={styles.header}>
-        <VehicleSilhouette
-          dimensions={vehicle}
-          width={104}
-          isActive
-          isCropped
-        />
+        <VehicleSilhouette dimensions={vehicle} width={98} isActive isCropped />
         <View accessible style={styles.title}>
           <AppText variant="headline">{vehicle.name}</AppText>
           <View style={styles.status}>
@@ -39,7 +34,7 @@ export function ActiveVehicleCard({
               <Badge label={t('source.approximate')} isOnFill />
             ) : (
               <AppText variant="caption" color="textSecondary">
-                {t(`source.${vehicle.source}`)}
+                · {t(`source.${vehicle.source}`)}
               </AppText>
             )}
           </View>
@@ -77,7 +72,7 @@ function Figures({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: spacing.md, paddingVertical: spacing.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.xxs,
   },
   figures: {
     flexDirection: 'row',

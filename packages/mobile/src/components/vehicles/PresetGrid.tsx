@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingVertical: spacing.sm,
   },
-  picture: { height: 48, justifyContent: 'center' },
+  picture: { height: 46, justifyContent: 'flex-end', marginBottom: 2 },
   detail: {
     minHeight: sizes.badge,
     flexDirection: 'row',

@@ -51,6 +51,7 @@ export function VehicleRow({
           </View>
         }
         hasSeparator={hasSeparator}
+        minHeight={action && 64}
         onPress={onPress}
       />
       {/* Screen readers cannot reach a button that is nested in another. */}

@@ -30,16 +30,16 @@ export function VehicleSilhouette({
   const { body, windows, seams, trim, wheelXs, wheelRadius, margin } =
     SILHOUETTES[getBodyType(dimensions)];
   const wheelY = WHEEL_BASELINE_Y - wheelRadius;
-  const crop = isCropped ? margin : { x: 0, y: 0 };
-  const boxWidth = BOX_WIDTH - 2 * crop.x;
-  const boxHeight = BOX_HEIGHT - crop.y;
+  const marginX = isCropped ? margin.x : 0;
+  const boxWidth = BOX_WIDTH - 2 * marginX;
+  const boxHeight = BOX_HEIGHT - margin.y;
 
   return (
     <Svg
       aria-hidden
       width={width}
       height={(width * boxHeight) / boxWidth}
-      viewBox={`${crop.x} ${crop.y} ${boxWidth} ${boxHeight}`}
+      viewBox={`${marginX} ${margin.y} ${boxWidth} ${boxHeight}`}
     >
       <G
         fill={color}

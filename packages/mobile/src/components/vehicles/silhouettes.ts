@@ -8,7 +8,7 @@ interface Silhouette {
   trim: string;
   wheelXs: [rear: number, front: number];
   wheelRadius: number;
-  /** The empty space beside and above the vehicle that a close-up removes. */
+  /** The empty space beside and above the vehicle. */
   margin: { x: number; y: number };
 }
 

@@ -71,7 +71,7 @@ export const settings = {
     title: 'About',
     creditsTitle: 'Data credits',
     credits:
-      'Roads, buildings and places © OpenStreetMap contributors, under the ODbL. Map © Mapbox. Elevation from Copernicus DEM, © DLR and Airbus, provided by the European Union and ESA.',
+      'Roads ©\u00a0OpenStreetMap contributors, under the ODbL. Map ©\u00a0Mapbox. Elevation: Copernicus DEM ©\u00a0DLR e.V. and Airbus Defence and Space GmbH, provided by the European Union and ESA.',
     datasetDate: 'Road data from {{date}}.',
     version: 'Largo {{version}}',
     versions: 'Largo {{version}} · Scoring version {{modelVersion}}',

@@ -17,7 +17,7 @@ export const sharing = {
   queuedOffline: 'Report saved. We’ll send it when you’re online.',
   prompt: {
     title: 'Turn on sharing?',
-    text: 'Reports are sent only when sharing is on. Largo then shares your reports and the times of your trips under a random ID, <b>never your route or destination.</b> You can turn it off in Settings.',
+    text: 'Reports are sent only when sharing is on. Your reports and trip times then carry a random ID. <b>Your routes and destinations never do.</b> You can turn it off in Settings.',
     confirm: 'Turn on and send',
     cancel: 'Not now',
   },

@@ -84,7 +84,7 @@ export const settings: Translation<typeof english> = {
     title: 'Informazioni',
     creditsTitle: 'Fonti dei dati',
     credits:
-      'Strade, edifici e luoghi © contributori di OpenStreetMap, con licenza ODbL. Mappa © Mapbox. Altimetria da Copernicus DEM, © DLR e Airbus, fornita da Unione europea ed ESA.',
+      'Strade ©\u00a0contributori di OpenStreetMap, con licenza ODbL. Mappa ©\u00a0Mapbox. Altimetria: Copernicus DEM ©\u00a0DLR e.V. e Airbus Defence and Space GmbH, fornita da Unione europea ed ESA.',
     datasetDate: 'Data dei dati stradali: {{date}}.',
     version: 'Largo {{version}}',
     versions: 'Largo {{version}} · Versione dei punteggi {{modelVersion}}',

@@ -20,7 +20,7 @@ export const sharing: Translation<typeof english> = {
   queuedOffline: 'Segnalazione salvata. La invieremo quando sarai online.',
   prompt: {
     title: 'Attivare la condivisione?',
-    text: 'Le segnalazioni partono solo con la condivisione attiva. Largo invierà le tue segnalazioni e gli orari dei viaggi con un ID casuale, <b>mai il percorso o la destinazione.</b> Puoi disattivarla nelle Impostazioni.',
+    text: 'Le segnalazioni partono solo con la condivisione attiva. Segnalazioni e orari dei viaggi avranno un ID casuale. <b>Percorsi e destinazioni mai.</b> Puoi disattivarla nelle Impostazioni.',
     confirm: 'Attiva e invia',
     cancel: 'Non ora',
   },

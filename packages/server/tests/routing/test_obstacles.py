@@ -65,3 +65,12 @@ def test_blocking_restriction_is_named_when_no_road_near_the_origin_fits():
     response = plan_routes(build_street(maxheight="2.5"), (10, 0), (90, 0), MOTORHOME)
 
     assert (response.no_route_reason, response.blocking_restriction.kind) == ("blocked", "height")
+
+
+def test_private_driveway_is_not_listed():
+    assert (
+        plan_routes(
+            build_bypass(highway="service", access="private", detour_m=900)
+        ).avoided_restrictions
+        == []
+    )

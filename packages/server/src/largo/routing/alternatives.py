@@ -18,7 +18,7 @@ from largo.routing.turn_table import find_turns
 COMFORT_WEIGHT_S_PER_M = 2.0
 # The discomfort of driving a town street. It converts a weight to a factor on turn costs.
 TYPICAL_DISCOMFORT_M_PER_S = 1.5
-MINOR_ROAD_FACTOR = 6.0
+MINOR_ROAD_FACTOR = 3.0
 MAX_WEIGHT_REFINEMENTS = 4
 MAX_CANDIDATE_COUNT = 5
 

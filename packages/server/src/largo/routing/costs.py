@@ -19,6 +19,8 @@ MINOR_ROAD = 64
 CONFINED = 128
 # Destination-only because of a size limit, which never admits traffic to the roads behind it.
 LOCAL_LIMIT = 256
+# A closed driveway, track or pedestrian street, which no driver would take for a through road.
+PRIVATE_WAY = 512
 IMPASSABLE = BLOCKED | BARRIER | AVOIDED
 
 # Turn kinds, in the order of the fields of TurnCosts.

@@ -5,7 +5,7 @@ import numpy as np
 from largo.arrays import FloatArray, IntArray
 from largo.road_graph.graph import RoadGraph
 from largo.road_graph.network import RoadClass, Segments
-from largo.routing.costs import CARRIAGEWAY_REVERSAL, PLAIN_TURN, U_TURN, TurnCosts
+from largo.routing.costs import CARRIAGEWAY_REVERSAL, IMPOSSIBLE_TURN, PLAIN_TURN, TurnCosts
 from largo.routing.turn_table import count_junction_arms
 from largo.schemas import VehicleDimensions
 from largo.scoring.context import ScoringContext
@@ -47,7 +47,7 @@ def compute_speed_shares(context: ScoringContext, vehicle: VehicleDimensions) ->
 def classify_turns(
     graph: RoadGraph, from_edges: IntArray, to_edges: IntArray
 ) -> tuple[IntArray, IntArray]:
-    """Return the kind of each turn, before any vehicle is considered, and its delay in seconds."""
+    """Return each turn's kind and delay in seconds. A vehicle's profile permits the U-turns."""
     segments = graph.segments
     angles_deg = np.abs(graph.compute_turn_angles_deg(from_edges, to_edges))
     is_junction = count_junction_arms(graph)[graph.edge_end_junction[from_edges]] > 2
@@ -55,7 +55,7 @@ def classify_turns(
 
     kinds = np.full(len(from_edges), PLAIN_TURN, dtype=np.uint8)
     kinds[is_junction & is_one_way & (angles_deg >= MIN_REVERSAL_ANGLE_DEG)] = CARRIAGEWAY_REVERSAL
-    kinds[to_edges == from_edges ^ 1] = U_TURN
+    kinds[to_edges == from_edges ^ 1] = IMPOSSIBLE_TURN
 
     is_minor = segments.road_class > RoadClass.TERTIARY
     is_turning = (angles_deg >= MIN_DELAYED_ANGLE_DEG) & ~segments.is_roundabout[from_edges >> 1]

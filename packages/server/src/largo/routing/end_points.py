@@ -42,7 +42,10 @@ def describe_arrival(
     if arrival.walk_tree is not None:
         walk = _trace_walk(router, arrival.walk_tree, arrival.seeds, destination)
         walk_geometry = encode_polyline(walk)
-        restriction = find_blocking_restriction(router, arrival.seeds, destination_seeds)
+        # The obstacle is on the way to the destination, or else on the way back from it.
+        restriction = find_blocking_restriction(
+            router, arrival.seeds, destination_seeds
+        ) or find_blocking_restriction(router, destination_seeds, arrival.seeds)
     lng, lat = route.steps[-1].location
     return ArrivalPoint(
         lat=lat,

@@ -12,7 +12,7 @@ from largo.road_graph.graph import RoadGraph
 from largo.road_graph.projection import compute_bearings_deg
 from largo.road_graph.ranges import compute_offsets
 
-LANDMARK_COUNT = 32
+LANDMARK_COUNT = 24
 # Integer durations keep the bounds exactly consistent.
 TICKS_PER_SECOND = 64
 # Driving against a one-way road is slow instead of impossible, which keeps every duration finite.

@@ -17,9 +17,9 @@ from largo.scoring.restrictions import describe_rule, list_edge_rules
 from largo.scoring.schemas import Restriction
 
 OBSTACLES = costs.BLOCKED | costs.BARRIER | costs.CLOSED | costs.MARGINAL | costs.DESTINATION_ONLY
-# A car to which no limit or closure applies. A barrier stops it too.
+# A car to which no limit or closure of a through road applies.
 UNRESTRICTED = CostFunction(
-    forbidden_flags=costs.BARRIER | costs.AVOIDED,
+    forbidden_flags=costs.BARRIER | costs.PRIVATE_WAY | costs.AVOIDED,
     end_only_flags=0,
     transit_cost_s=0.0,
     turn_costs=TurnCosts(marginal=TurnCosts().tight),
@@ -50,9 +50,8 @@ def find_avoided_restrictions(
 
     # The vehicle's lower speed is no part of the cost of a detour.
     delays_s = router.profile.durations_s[fastest.states] - car_profile.durations_s[fastest.states]
-    extra_min = max(
-        0, round((fastest.duration_s - delays_s @ fastest.shares - drive.duration_s) / 60)
-    )
+    detour_s = fastest.duration_s - float(delays_s @ fastest.shares) - drive.duration_s
+    extra_min = max(0, round(detour_s / 60))
     avoided: dict[tuple[str, str | None], AvoidedRestriction] = {}
     for position, rule, _ in edge_rules:
         edge = int(edges[position])

@@ -1,24 +1,30 @@
 """Applies the scorer's rules for one vehicle to every state and turn."""
 
 from threading import Lock
+from typing import TypeVar
 
 import numpy as np
 from cachetools import LRUCache
+from numpy.typing import NDArray
 
-from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.arrays import FloatArray, IntArray
 from largo.road_graph.network import RoadClass
 from largo.routing import costs
 from largo.routing.costs import Profile
 from largo.routing.durations import compute_speed_shares
 from largo.routing.search_graph import SearchGraph
-from largo.routing.turn_table import FORWARD, list_edge_states
+from largo.routing.turn_table import list_edge_states
 from largo.schemas import Preferences, VehicleDimensions
 from largo.scoring.context import ScoringContext
 from largo.scoring.corners import Corners, compute_corner_fit, find_u_turn_edges
 from largo.scoring.fit import compute_edge_fit
 from largo.scoring.segment_score import MAX_SCORE, compute_search_scores
 
-CACHED_PROFILE_COUNT = 10
+ScalarT = TypeVar("ScalarT", bound=np.generic)
+
+MAX_CACHED_PROFILE_COUNT = 16
+# A profile takes about 13 bytes per state, so a large dataset caches fewer.
+MAX_CACHED_STATE_COUNT = 6_000_000
 # With less than this beside the vehicle, by a mapped or measured width, a road is confined.
 CONFINED_MARGIN_M = 1.0
 # A route's mean score hides a short tight section, so the search weighs one more heavily.
@@ -35,7 +41,8 @@ class ProfileCache:
         self._context = context
         self._corners = corners
         self._profiles: LRUCache[tuple[VehicleDimensions, Preferences], Profile]
-        self._profiles = LRUCache(CACHED_PROFILE_COUNT)
+        capacity = MAX_CACHED_STATE_COUNT // len(search_graph.table.state_edges)
+        self._profiles = LRUCache(min(max(capacity, 2), MAX_CACHED_PROFILE_COUNT))
         self._lock = Lock()
 
     def get_profile(self, vehicle: VehicleDimensions, preferences: Preferences) -> Profile:
@@ -53,7 +60,7 @@ class ProfileCache:
         edges = search_graph.table.state_edges.astype(np.intp)
         segments = edges >> 1
         speed_shares = compute_speed_shares(context, vehicle)[segments]
-        flags = _compute_edge_flags(context, vehicle)[edges].astype(np.uint16)
+        flags = _compute_edge_flags(context, vehicle)[edges]
         limited = search_graph.local_limit_states
         flags[limited[flags[limited] & costs.DESTINATION_ONLY != 0]] |= costs.LOCAL_LIMIT
         return Profile(
@@ -65,16 +72,14 @@ class ProfileCache:
         )
 
     def _classify_turns(self, vehicle: VehicleDimensions) -> IntArray:
-        table = self._search_graph.table
+        search_graph = self._search_graph
         corner_fit = compute_corner_fit(self._corners, vehicle)
         kinds: IntArray = np.maximum(
-            self._search_graph.turn_kinds, corner_fit.is_tight * np.uint8(costs.TIGHT_TURN)
+            search_graph.turn_kinds, corner_fit.is_tight * np.uint8(costs.TIGHT_TURN)
         )
         kinds[corner_fit.is_marginal] = costs.MARGINAL_TURN
-        u_turns = np.flatnonzero(kinds == costs.U_TURN)
-        from_edges = table.state_edges[table.neighbours[FORWARD][u_turns]] ^ 1
-        can_turn = find_u_turn_edges(self._context, vehicle)[from_edges]
-        kinds[u_turns[~can_turn]] = costs.IMPOSSIBLE_TURN
+        can_turn = find_u_turn_edges(self._context, vehicle)[search_graph.u_turn_edges]
+        kinds[search_graph.u_turns[can_turn]] = costs.U_TURN
         return kinds
 
 
@@ -94,24 +99,25 @@ def _compute_edge_flags(context: ScoringContext, vehicle: VehicleDimensions) -> 
     segments = context.graph.segments
     fit = compute_edge_fit(context, vehicle)
     gaps_m = np.fmin(segments.mapped_width_m, segments.clearance_m)
-    segment_flags = _combine_flags(
-        (costs.MINOR_ROAD, segments.road_class > int(RoadClass.TERTIARY)),
-        (costs.CONFINED, gaps_m < vehicle.width_mirrors_m + CONFINED_MARGIN_M),
-    )
-    return np.column_stack([segment_flags, segment_flags]).ravel() | _combine_flags(
+    is_confined = gaps_m < vehicle.width_mirrors_m + CONFINED_MARGIN_M
+    road_classes = _repeat_for_edges(segments.road_class.astype(np.uint8))
+    flags = np.zeros(context.graph.edge_count, dtype=np.uint16)
+    for flag, is_set in (
         (costs.BLOCKED, fit.is_blocked),
         (costs.BARRIER, fit.has_barrier),
         (costs.CLOSED, fit.is_closed),
         (costs.MARGINAL, fit.is_marginal),
         (costs.DESTINATION_ONLY, fit.is_destination_only),
-    )
-
-
-def _combine_flags(*terms: tuple[int, BoolArray]) -> IntArray:
-    flags = np.zeros(len(terms[0][1]), dtype=np.uint8)
-    for flag, is_set in terms:
-        flags |= is_set * np.uint8(flag)
+        (costs.MINOR_ROAD, road_classes > int(RoadClass.TERTIARY)),
+        (costs.CONFINED, _repeat_for_edges(is_confined)),
+        (costs.PRIVATE_WAY, fit.is_closed & (road_classes >= int(RoadClass.SERVICE))),
+    ):
+        flags |= is_set * np.uint16(flag)
     return flags
+
+
+def _repeat_for_edges(segment_values: NDArray[ScalarT]) -> NDArray[ScalarT]:
+    return np.column_stack([segment_values, segment_values]).ravel()
 
 
 def _compute_discomforts_m(

@@ -27,7 +27,10 @@ class SearchGraph:
     def __init__(self, graph: RoadGraph) -> None:
         self.graph = graph
         self.table = build_turn_table(graph)
-        self.turn_kinds, self.turn_delays_s = classify_turns(graph, *list_turn_edges(self.table))
+        from_edges, to_edges = list_turn_edges(self.table)
+        self.turn_kinds, self.turn_delays_s = classify_turns(graph, from_edges, to_edges)
+        self.u_turns = np.flatnonzero(to_edges == from_edges ^ 1).astype(np.int32)
+        self.u_turn_edges = from_edges[self.u_turns]
 
         # Per segment.
         self.is_drivable = find_drivable_segments(graph)

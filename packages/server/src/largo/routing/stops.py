@@ -93,7 +93,7 @@ def _list_car_parks(
     """Return the car parks of tree that admit the vehicle, their road points and their walks."""
     graph, points = router.graph, router.search_graph.car_park_points
     ends = graph.edge_end_junction.reshape(-1, 2)[points.segment]
-    points = select_points(points, np.isin(ends, tree.junctions).any(axis=1))
+    points = select_points(points, np.flatnonzero(np.isin(ends, tree.junctions).any(axis=1)))
     car_parks = [graph.network.car_parks[index] for index in points.query_index.tolist()]
     rows = [row for row, car_park in enumerate(car_parks) if _admits_vehicle(router, car_park)]
     points = select_points(points, np.array(rows, dtype=np.int64))

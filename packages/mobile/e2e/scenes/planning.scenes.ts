@@ -89,9 +89,10 @@ scene('low confidence', async ({ app, t, capture }) => {
   await openExplanation(app, 'comfort');
   await capture('why-low-confidence');
   await app.setOffline(true);
+  await capture('comparison-saved-route');
+  await openExplanation(app, 'comfort');
   await capture('why-offline');
   await pressButton(app, t('close'));
-  await capture('comparison-saved-route');
   await pressButton(app, t('comparison:swap'));
   await capture('comparison-offline');
 });

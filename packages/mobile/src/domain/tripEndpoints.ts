@@ -1,7 +1,10 @@
 import type { Origin, Position } from './apiTypes';
+import { getDistanceM, toLngLat } from './geo';
 import { getReliableHeadingDeg } from './guidance/fixQuality';
 import type { LocationFix } from './locationFix';
 import type { Place } from './place';
+
+const MAX_ORIGIN_DRIFT_M = 300;
 
 export const CURRENT_LOCATION = 'currentLocation';
 
@@ -37,6 +40,16 @@ export function locateEndpoints(
       : null;
   return (
     origin && destination && { origin: { ...origin, headingDeg }, destination }
+  );
+}
+
+/** True once the driver is too far from `plannedOrigin` to start there. */
+export function hasLeftOrigin(
+  plannedOrigin: Position,
+  origin: Position
+): boolean {
+  return (
+    getDistanceM(toLngLat(plannedOrigin), toLngLat(origin)) > MAX_ORIGIN_DRIFT_M
   );
 }
 

@@ -49,7 +49,6 @@ export function ComparisonScreen({
   const { origin, destination } = endpoints;
 
   function editEndpoint(endpointName: EndpointName): void {
-    actions.closeExplanation();
     navigation.navigate('Search', { endpointName, endpoints });
   }
 

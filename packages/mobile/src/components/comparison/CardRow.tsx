@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -12,9 +13,14 @@ export function CardRow({
 }: {
   children: ReactElement[];
 }): ReactElement {
+  const { t } = useTranslation('comparison');
   const isStacked = useIsLargeText();
   return (
-    <View role="radiogroup" style={[styles.cards, !isStacked && styles.row]}>
+    <View
+      role="radiogroup"
+      aria-label={t('routes')}
+      style={isStacked ? styles.stack : styles.row}
+    >
       {children.map(card => (
         <View key={card.key} style={!isStacked && styles.column}>
           {card}
@@ -25,7 +31,7 @@ export function CardRow({
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.xs },
-  row: { flexDirection: 'row', minHeight: ROUTE_CARD_HEIGHT },
+  stack: { flexDirection: 'column', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs, minHeight: ROUTE_CARD_HEIGHT },
   column: { flex: 1 },
 });

@@ -52,18 +52,21 @@ export function PlanningProblem({
   const { t } = useTranslation(['comparison', 'common']);
   const getRestrictionText = useRestrictionText();
   const { icon, endpointName } = PROBLEMS[problem];
-  const lines: string[] = [
-    t(`problem.${problem}.text`, { vehicle: useVehicleNoun() }),
-  ];
-  if (restriction) {
+  const vehicle = useVehicleNoun();
+
+  function describeProblem(): string {
+    if (!restriction) {
+      return t(`problem.${problem}.text`, { vehicle });
+    }
     const { name, description, vehicleSize } = getRestrictionText(restriction);
-    lines.push(joinDetails([name, description, vehicleSize]));
+    return `${t('problem.blockedAt', { name })}\n${joinDetails([description, vehicleSize])}`;
   }
+
   return (
     <EmptyState
       icon={icon}
       title={t(`problem.${problem}.title`)}
-      text={lines.join('\n')}
+      text={describeProblem()}
       action={
         endpointName
           ? {

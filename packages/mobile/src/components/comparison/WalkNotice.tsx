@@ -1,6 +1,7 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ArrivalPoint } from '../../domain/apiTypes';
 import { useVehicleNoun } from '../../hooks/planning/useVehicleNoun';
@@ -13,6 +14,9 @@ import { AppText } from '../ui/AppText';
 import { IconDisc } from '../ui/IconDisc';
 import { RichText } from '../ui/RichText';
 import { Touchable } from '../ui/Touchable';
+
+/** In a shorter window, the open sheet leaves too little map to see the walk. */
+const MIN_WINDOW_HEIGHT = 760;
 
 interface WalkNoticeProps {
   walk: ArrivalPoint;
@@ -29,11 +33,21 @@ export function WalkNotice({
   const vehicle = useVehicleNoun();
   const distance = useFormatters().formatDistance(walkDistanceM);
   const stop = kind === 'car_park' ? 'carPark' : 'road';
+  const sheet = useBottomSheet();
+  const { height } = useWindowDimensions();
+
+  function showWalk(): void {
+    onPress();
+    if (height < MIN_WINDOW_HEIGHT) {
+      sheet.collapse();
+    }
+  }
+
   return (
     <Touchable
       accessibilityHint={t('walk.hint')}
       style={styles.notice}
-      onPress={onPress}
+      onPress={showWalk}
     >
       <IconDisc
         icon={ParkingIcon}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
-import type { SegmentWithWidth } from '../../domain/explanation/roadWidths';
 import { useActiveVehicle } from '../../hooks/useActiveVehicle';
 import { useFormatters } from '../../hooks/useFormatters';
 import { fontFamilies } from '../../theme/typography';
@@ -23,30 +22,33 @@ const LABEL_HALF_GAP = 22;
 /** From this clearance, guidance gives no narrow-road warning either. */
 const ROOMY_CLEARANCE_M = 1;
 
+interface CrossSectionProps {
+  roadWidthM: number;
+  isWalled: boolean;
+}
+
 /** The road and the active vehicle, at one scale on both axes. */
 export function CrossSection({
-  segment,
-}: {
-  segment: SegmentWithWidth;
-}): ReactElement {
+  roadWidthM,
+  isWalled,
+}: CrossSectionProps): ReactElement {
   const { t } = useTranslation('explanation');
   const { colors } = useTheme();
   const { formatMetres } = useFormatters();
   const { widthMirrorsM, heightM } = useActiveVehicle();
   const scale = Math.min(
     MAX_POINTS_PER_METRE,
-    (WIDTH - 2 * MIN_EDGE_WIDTH) / segment.widthM,
+    (WIDTH - 2 * MIN_EDGE_WIDTH) / roadWidthM,
     MAX_VEHICLE_HEIGHT / heightM
   );
-  const roadX = (segment.widthM * scale) / 2;
+  const roadX = (roadWidthM * scale) / 2;
   const mirrorX = (widthMirrorsM * scale) / 2;
   const height = heightM * scale;
-  const isWalled = segment.widthSource === 'measured';
   const roadLabelY = GROUND_Y - height - 14;
   const top = isWalled ? 0 : roadLabelY - 10;
-  const isRoomy = segment.widthM - widthMirrorsM >= ROOMY_CLEARANCE_M;
+  const isRoomy = roadWidthM - widthMirrorsM >= ROOMY_CLEARANCE_M;
   const labels = {
-    roadWidth: formatMetres(segment.widthM),
+    roadWidth: formatMetres(roadWidthM),
     vehicleWidth: formatMetres(widthMirrorsM),
   };
   return (
@@ -83,7 +85,7 @@ export function CrossSection({
         />
         <DimensionLine
           halfWidth={roadX}
-          y={GROUND_Y - height - 14}
+          y={roadLabelY}
           label={labels.roadWidth}
           color={colors.textPrimary}
         />

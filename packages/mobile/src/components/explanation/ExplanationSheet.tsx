@@ -1,7 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -11,6 +11,7 @@ import type { RoadStretch } from '../../domain/routes/segmentGroups';
 import type { Comparison } from '../../hooks/planning/useComparison';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
 import { Sheet } from '../ui/Sheet';
 import { ExplanationHeader } from './ExplanationHeader';
@@ -18,6 +19,7 @@ import { GuessingNotice } from './GuessingNotice';
 import { LimitsSection } from './LimitsSection';
 import { NarrowestPoint } from './NarrowestPoint';
 import { RoadDataSection } from './RoadDataSection';
+import { RoadRow } from './RoadRow';
 import { ScoreStrip } from './ScoreStrip';
 import { TightSections } from './TightSections';
 import { VerdictText } from './VerdictText';
@@ -25,7 +27,7 @@ import { WorstRoads } from './WorstRoads';
 
 const LOWERED_INDEX = 0;
 const RAISED_INDEX = 1;
-const LOWERED_SCREEN_SHARE = 0.42;
+const LOWERED_SCREEN_SHARE = 0.32;
 /** The strip of map between the status bar and the raised sheet. */
 const MAP_STRIP_HEIGHT = 58;
 
@@ -43,11 +45,13 @@ export const ExplanationSheet = memo(function ExplanationSheet({
     trip: { plan },
     options,
     selected,
+    focus,
   },
   onShowStretch,
   onHeightChange,
   onClose,
 }: ExplanationSheetProps): ReactElement {
+  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
@@ -85,6 +89,11 @@ export const ExplanationSheet = memo(function ExplanationSheet({
       onClose={onClose}
     >
       <ExplanationHeader option={selected} onClose={onClose} />
+      {typeof focus === 'object' && (
+        <View style={styles.highlightedRoad}>
+          <RoadRow accessible aria-live="polite" segment={focus.worstSegment} />
+        </View>
+      )}
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
@@ -103,10 +112,11 @@ export const ExplanationSheet = memo(function ExplanationSheet({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  highlightedRoad: { backgroundColor: colors.primaryTint },
   content: {
     gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-});
+}));

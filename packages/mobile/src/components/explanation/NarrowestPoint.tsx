@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScoredSegment } from '../../domain/apiTypes';
-import { findNarrowestSegment } from '../../domain/explanation/roadWidths';
+import {
+  findNarrowestSegment,
+  getStatedWidthM,
+} from '../../domain/explanation/roadWidths';
 import { useActiveVehicle } from '../../hooks/useActiveVehicle';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -30,10 +33,14 @@ export function NarrowestPoint({
   if (!segment) {
     return null;
   }
+  const roadWidthM = getStatedWidthM(segment);
   const street = segment.streetName ?? t('comparison:unnamedRoad');
   return (
     <Card style={[styles.card, !isStacked && styles.row]}>
-      <CrossSection segment={segment} />
+      <CrossSection
+        roadWidthM={roadWidthM}
+        isWalled={segment.widthSource === 'measured'}
+      />
       <View accessible style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="footnote" color="textSecondary">
           {t('narrowest.title')}
@@ -41,7 +48,7 @@ export function NarrowestPoint({
         <AppText variant="footnote" weight="medium">
           {street}
         </AppText>
-        <Clearance roadWidthM={segment.widthM} />
+        <Clearance roadWidthM={roadWidthM} />
         <View style={styles.source}>
           <Ruler size={sizes.icon.small} color={colors.textSecondary} />
           <RichText variant="footnote" style={styles.text}>
@@ -66,6 +73,7 @@ function Clearance({ roadWidthM }: { roadWidthM: number }): ReactElement {
   return (
     <>
       <Metric
+        isTabular
         text={t(spareCm < 0 ? 'narrowest.short' : 'narrowest.spare', { width })}
       />
       <AppText variant="footnote" color="textSecondary">

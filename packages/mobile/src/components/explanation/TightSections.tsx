@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findTightSections } from '../../domain/explanation/roadSections';
-import { hasWidth } from '../../domain/explanation/roadWidths';
+import { getStatedWidthM, hasWidth } from '../../domain/explanation/roadWidths';
 import type { ScoredRoute } from '../../domain/routes/scoredRoute';
 import {
   sumLengthsM,
@@ -72,7 +72,7 @@ function useTightRows({ route, onShowStretch }: TightSectionsProps): Row[] {
     const { name, reasons } = getSegmentText(segment);
     const detail = hasWidth(segment)
       ? t(`tight.width.${segment.widthSource}`, {
-          width: formatMetres(segment.widthM),
+          width: formatMetres(getStatedWidthM(segment)),
         })
       : reasons[0];
     return {

@@ -25,6 +25,16 @@ export function hasWidth(segment: ScoredSegment): segment is SegmentWithWidth {
   return segment.widthM !== null && segment.widthSource !== null;
 }
 
+/** Only a mapped width is exact. Any other is rounded down to a decimetre. */
+export function getStatedWidthM({
+  widthM,
+  widthSource,
+}: SegmentWithWidth): number {
+  return widthSource === 'mapped'
+    ? widthM
+    : Math.floor(Math.round(widthM * 100) / 10) / 10;
+}
+
 export function findNarrowestSegment(
   segments: ScoredSegment[]
 ): SegmentWithWidth | null {

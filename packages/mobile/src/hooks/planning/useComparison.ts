@@ -27,18 +27,22 @@ export interface ComparisonActions {
   focusMap: (focus: MapFocus) => void;
 }
 
+/** It holds geometry indices, so it is valid for one trip only. */
+interface TripView {
+  trip: PlannedTrip | null;
+  explainedKind: RouteKind | null;
+  focus: MapFocus;
+}
+
+const OVERVIEW: TripView = { trip: null, explainedKind: null, focus: 'routes' };
+
 /** The comparison is null until `trip` holds a route. */
 export function useComparison(
   trip: PlannedTrip | null
 ): [Comparison | null, ComparisonActions] {
   const [selectedKind, setSelectedKind] = useState<RouteKind>('comfort');
-  const [explainedKind, setExplainedKind] = useState<RouteKind | null>(null);
-  // A stretch holds geometry indices, so it is valid for one trip only.
-  const [focusState, setFocusState] = useState<{
-    trip: PlannedTrip | null;
-    focus: MapFocus;
-  } | null>(null);
-  const focus = focusState?.trip === trip ? focusState.focus : 'routes';
+  const [view, setView] = useState(OVERVIEW);
+  const { explainedKind, focus } = view.trip === trip ? view : OVERVIEW;
 
   const options = useMemo(
     () =>
@@ -65,20 +69,16 @@ export function useComparison(
     () => ({
       selectRoute(kind) {
         setSelectedKind(kind);
-        setFocusState(null);
+        setView(OVERVIEW);
       },
       explainRoute({ kind, route }) {
         setSelectedKind(current => (route.score.excluded ? current : kind));
-        setExplainedKind(kind);
-        setFocusState(null);
+        setView({ trip, explainedKind: kind, focus: 'routes' });
       },
-      closeExplanation() {
-        setExplainedKind(null);
-        setFocusState(null);
-      },
-      focusMap: nextFocus => setFocusState({ trip, focus: nextFocus }),
+      closeExplanation: () => setView(OVERVIEW),
+      focusMap: nextFocus => setView({ trip, explainedKind, focus: nextFocus }),
     }),
-    [trip]
+    [trip, explainedKind]
   );
 
   return [comparison, actions];

@@ -10,6 +10,8 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useActiveVehicle } from '../useActiveVehicle';
 import { useFormatters } from '../useFormatters';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface RestrictionText {
   name: string;
   /** The limit or closure, its source, and its hours. */
@@ -23,7 +25,10 @@ function describeRule(
   formatSize: (size: number) => string,
   t: TFunction<'comparison'>
 ): string {
-  const value = size === null ? (rawValue ?? '') : formatSize(size);
+  const value =
+    size === null
+      ? (rawValue ?? '')
+      : formatSize(size).replace(' ', NO_BREAK_SPACE);
   if (kind !== 'length' && !isLimitedDimension(kind)) {
     return basis === 'unreadable'
       ? t('restriction.unreadable.access', { value })

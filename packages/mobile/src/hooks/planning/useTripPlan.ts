@@ -8,6 +8,7 @@ import { useLocation } from '../../context/LocationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useRecordStore } from '../../context/StorageContext';
 import {
+  hasLeftOrigin,
   locateEndpoints,
   type TripEndpoints,
 } from '../../domain/tripEndpoints';
@@ -35,8 +36,8 @@ function useCacheWriter(trip: PlannedTrip | null): void {
 }
 
 /**
- * Plans from the location at the time of the request, so a new fix does not
- * replan. A plan is never returned once any of its other inputs has changed.
+ * A plan is never returned once any of its inputs has changed. A new location
+ * fix counts as a change only when it is far from the plan's origin.
  */
 export function useTripPlan({
   origin,
@@ -71,6 +72,9 @@ export function useTripPlan({
     isEnabled: useIsFocused() && isLocated,
   });
   useCacheWriter(trip);
+  if (trip && positions && hasLeftOrigin(trip.query.origin, positions.origin)) {
+    reload();
+  }
 
   function getState(): TripPlanState {
     if (!isLocated) {

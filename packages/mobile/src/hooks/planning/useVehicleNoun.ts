@@ -8,7 +8,7 @@ const NOUNS = {
   hatchback: 'car',
   estate: 'car',
   suv: 'car',
-  pickup: 'car',
+  pickup: 'vehicle',
   van: 'van',
   campervan: 'van',
   motorhome: 'motorhome',
@@ -17,5 +17,9 @@ const NOUNS = {
 /** The word for the active vehicle inside a sentence. */
 export function useVehicleNoun(): string {
   const { t } = useTranslation('comparison');
-  return t(`vehicleNoun.${NOUNS[getBodyType(useActiveVehicle())]}`);
+  const vehicle = useActiveVehicle();
+  const noun = NOUNS[getBodyType(vehicle)];
+  // A custom vehicle of a motorhome's size may as well be a lorry.
+  const isUncertain = noun === 'motorhome' && vehicle.source === 'custom';
+  return t(`vehicleNoun.${isUncertain ? 'vehicle' : noun}`);
 }

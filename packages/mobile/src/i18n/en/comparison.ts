@@ -1,6 +1,12 @@
 export const comparison = {
+  routes: 'Routes',
   kind: { fastest: 'Fastest', comfort: 'Comfort', main: 'Main roads' },
-  vehicleNoun: { car: 'car', van: 'van', motorhome: 'motorhome' },
+  vehicleNoun: {
+    car: 'car',
+    van: 'van',
+    motorhome: 'motorhome',
+    vehicle: 'vehicle',
+  },
   swap: 'Swap start and destination',
   preferences: 'Preferences',
   locating: 'Finding your location…',
@@ -110,6 +116,7 @@ export const comparison = {
       title: 'No road connects these places',
       text: 'Largo doesn’t plan ferry crossings. Choose a destination you can drive to.',
     },
+    blockedAt: 'The way is blocked at {{name}}.',
     change: { origin: 'Change start', destination: 'Change destination' },
   },
 } as const;

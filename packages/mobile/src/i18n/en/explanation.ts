@@ -3,7 +3,7 @@ export const explanation = {
   summary: '{{kind}} · {{duration}} · {{distance}} · {{tight}} tight',
   verdict: {
     excluded:
-      '<b>No legal route fits your vehicle</b> this way. Your {{vehicle}} is over a limit on it, so it can’t be started.',
+      '<b>This route is excluded.</b> Your {{vehicle}} is over a limit on the way.',
     allUnknown:
       '<b>The quickest way.</b> With no data for these roads, we can’t tell if another would be easier.',
     fastestIsEasiest:
@@ -115,7 +115,7 @@ export const explanation = {
     },
     outside: 'Outside the covered towns',
     quality: { good: 'Good', partial: 'Partial', none: 'None' },
-    allKnown: 'Data for all {{length}}',
+    allKnown: 'All {{length}} covered',
     partlyKnown: 'No data for {{unknownLength}} of {{length}}',
     noneKnown: 'No detailed data for {{length}}',
     noElevation: 'Slopes unknown',

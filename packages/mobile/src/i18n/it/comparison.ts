@@ -2,11 +2,13 @@ import type { comparison as english } from '../en/comparison';
 import type { Translation } from '../translation';
 
 export const comparison: Translation<typeof english> = {
+  routes: 'Percorsi',
   kind: { fastest: 'Veloce', comfort: 'Comfort', main: 'Principali' },
   vehicleNoun: {
     car: 'la tua auto',
     van: 'il tuo furgone',
     motorhome: 'il tuo camper',
+    vehicle: 'il tuo veicolo',
   },
   swap: 'Inverti partenza e destinazione',
   preferences: 'Preferenze',
@@ -28,7 +30,7 @@ export const comparison: Translation<typeof english> = {
     whyLabel: 'Perché questo? {{kind}}',
     start: 'Avvia',
     startLabel: 'Avvia {{kind}}',
-    noLegalRoute: 'Nessun percorso consentito al tuo veicolo',
+    noLegalRoute: 'Non consentito al tuo veicolo',
     excluded: 'Escluso',
   },
   exceeded: {
@@ -68,7 +70,7 @@ export const comparison: Translation<typeof english> = {
     mostlyUnknown: '<b>È una stima.</b> Qui molte strade sono senza dati.',
     partlyUnknown: '<b>È una stima.</b> Qui alcune strade sono senza dati.',
     cached:
-      '<b>È una stima.</b> Questo è un percorso salvato: senza connessione ogni strada conta come sconosciuta.',
+      '<b>È una stima.</b> Percorso salvato: offline ogni strada conta come sconosciuta.',
     unscored:
       '<b>È una stima.</b> I dati non rispondono e ogni strada conta come sconosciuta. Tocca per riprovare.',
     marginal_road:
@@ -122,6 +124,7 @@ export const comparison: Translation<typeof english> = {
       title: 'Nessuna strada collega questi luoghi',
       text: 'Largo non calcola le tratte in traghetto. Scegli una meta raggiungibile su strada.',
     },
+    blockedAt: 'La strada si blocca a {{name}}.',
     change: { origin: 'Cambia partenza', destination: 'Cambia destinazione' },
   },
 };

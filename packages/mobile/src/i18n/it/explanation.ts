@@ -49,7 +49,7 @@ export const explanation: Translation<typeof english> = {
       'Una strada larga {{roadWidth}} e il tuo veicolo, largo {{vehicleWidth}}',
     spare: '{{width}} liberi',
     short: '{{width}} in meno',
-    perMirror: '{{width}} per specchietto',
+    perMirror: '{{width}} per lato',
     noRoom: 'Gli specchietti non passano',
     source: {
       mapped: 'Larghezza <b>da mappa</b>',
@@ -116,7 +116,7 @@ export const explanation: Translation<typeof english> = {
     },
     outside: 'Fuori dai comuni coperti',
     quality: { good: 'Buoni', partial: 'Parziali', none: 'Assenti' },
-    allKnown: 'Dati completi su {{length}}',
+    allKnown: 'Copertura completa, {{length}}',
     partlyKnown: '{{unknownLength}} su {{length}} senza dati',
     noneKnown: '{{length}} senza dati dettagliati',
     noElevation: 'Pendenze ignote',

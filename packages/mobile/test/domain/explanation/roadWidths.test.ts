@@ -1,6 +1,7 @@
 import {
   findNarrowestSegment,
   getEvidenceShares,
+  getStatedWidthM,
 } from '../../../src/domain/explanation/roadWidths';
 import { buildSegments, UNKNOWN_SEGMENT } from '../../support/routeBuilders';
 
@@ -16,6 +17,23 @@ describe('findNarrowestSegment', () => {
   it('returns null when no segment has a width', () => {
     expect(findNarrowestSegment(buildSegments(UNKNOWN_SEGMENT))).toBeNull();
   });
+});
+
+describe('getStatedWidthM', () => {
+  it.each([
+    ['measured', 3.97, 3.9],
+    ['measured', 2.3, 2.3],
+    ['mapped', 2.75, 2.75],
+  ] as const)(
+    'states a %s width of %d m as %d m',
+    (widthSource, widthM, expectedM) => {
+      const [segment] = buildSegments({});
+
+      expect(getStatedWidthM({ ...segment, widthSource, widthM })).toBe(
+        expectedM
+      );
+    }
+  );
 });
 
 describe('getEvidenceShares', () => {

@@ -68,6 +68,23 @@ it("lists tight sections that add up to the card's figure", async () => {
   );
 });
 
+it('shows the tight sections beyond the fifth on request', async () => {
+  const segments = buildSegments(
+    ...[...'ABCDEFG'].map(letter => ({
+      score: 30,
+      streetName: `Via ${letter}`,
+    }))
+  );
+  await openComparisonOf([buildScoredRoute({ tightM: 700, segments })]);
+  await pressButton('Why this route? Fastest');
+
+  await pressButton(/2 more sections/);
+
+  expect(screen.getByLabelText('Tight sections')).toHaveTextContent(
+    /Via G.*100 m$/
+  );
+});
+
 it('highlights a pressed road on the map', async () => {
   const services = await explainFastest();
 
@@ -109,15 +126,16 @@ it('rates the road data of each area', async () => {
   await explainFastest();
 
   expect(screen.getByLabelText('Road data')).toHaveTextContent(
-    /36% mapped64% measuredMazzarinoData for all 1.0 kmGood/
+    /36% mapped64% measuredMazzarinoAll 1.0 km coveredGood/
   );
 });
 
 it('says that it is guessing when no scorer is available', async () => {
-  const services = await explainFastest();
-
+  const services = await openComparison();
   await services.connectivity.setOnline(false);
   await advanceTime(SETTLE_MS);
+
+  await pressButton('Why this route? Fastest');
 
   expect(
     screen.getByText(/every road counts as unknown and scores 35/)

@@ -95,6 +95,18 @@ it('neither replans nor redraws on a location fix', async () => {
   expect(services.getMapProps().camera).toBe(camera);
 });
 
+it('replans once the driver is far from the planned start', async () => {
+  const { locationSource, routeSource } = await openComparison();
+  const origin = toPosition(buildPoint(400, 0));
+
+  await locationSource.emitFix(buildLocationFix(origin));
+  await advanceTime(SETTLE_MS);
+
+  expect(routeSource.planRoutes.mock.calls.slice(1)).toMatchObject([
+    [{ origin }],
+  ]);
+});
+
 it('waits for the first location fix', async () => {
   const { locationSource } = await openComparison(
     createPlanningServices({ location: null })

@@ -3,6 +3,7 @@
 import random
 from functools import cache
 from itertools import pairwise, product
+from operator import attrgetter
 
 import numpy as np
 import pytest
@@ -73,7 +74,10 @@ def plan_candidates(seed, vehicle):
     for points in generator.uniform(0, GRID_SIZE * BLOCK_M, (20, 2, 2)):
         origin, destination = (build_position(point).model_dump() for point in points)
         request = RoutesRequest(origin=origin, destination=destination, vehicle=vehicle)
-        candidates += planner.plan_routes(request).candidates
+        for candidate in planner.plan_routes(request).candidates:
+            avoidance = {"avoid_segment_ids": [candidate.segments[0].segment_id]}
+            reroute = planner.plan_routes(request.model_copy(update=avoidance))
+            candidates += [candidate, *reroute.candidates]
     assert candidates
     return candidates
 
@@ -111,13 +115,11 @@ def test_candidate_is_never_excluded(seed, vehicle):
 
 
 def test_scored_segments_are_those_of_the_candidate(seed):
-    fields = {"segment_id", "from_idx", "to_idx"}
+    get_range = attrgetter("segment_id", "from_idx", "to_idx")
     for candidate in plan_candidates(seed, SUV):
         route = score_geometry(build_town(seed), candidate.geometry)
 
-        assert [segment.model_dump(include=fields) for segment in route.segments] == [
-            segment.model_dump(include=fields) for segment in candidate.segments
-        ]
+        assert list(map(get_range, route.segments)) == list(map(get_range, candidate.segments))
 
 
 def test_segments_cover_a_displaced_line_with_no_gap_or_overlap(seed):

@@ -2,11 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import compress
 from pathlib import Path
 
 import numpy as np
-from scipy.cluster.hierarchy import DisjointSet
-from scipy.spatial import KDTree
+from scipy.cluster.hierarchy import fclusterdata
 
 from largo.arrays import FloatArray
 from largo.importer.places.localities import find_districts, find_towns
@@ -38,7 +38,7 @@ def read_places(extract_paths: Sequence[Path]) -> list[Place]:
         distance_m = MERGE_DISTANCES_M.get(kind, DEFAULT_MERGE_DISTANCE_M)
         for cluster in _split_into_clusters(indices, points, distance_m):
             members = [features[index] for index in cluster]
-            main = _select_main_feature(members, points[cluster])
+            main = _select_main_feature(members, points[cluster]) if members[1:] else members[0]
             # Generated ids repeat between extracts.
             place_id = f"{main.id}-{len(places)}" if main.id in places else main.id
             aliases = [name for member in members for name in member.names]
@@ -56,18 +56,14 @@ def _project_features(features: list[Feature]) -> FloatArray:
 def _split_into_clusters(
     indices: list[int], points: FloatArray, distance_m: float
 ) -> list[list[int]]:
-    if len(indices) == 1:
+    if len(indices) == 1 or np.hypot(*np.ptp(points[indices], axis=0)) <= distance_m:
         return [indices]
-    clusters = DisjointSet(indices)
-    for first, second in KDTree(points[indices]).query_pairs(distance_m):
-        clusters.merge(indices[first], indices[second])
-    return [sorted(cluster) for cluster in clusters.subsets()]
+    labels = fclusterdata(points[indices], distance_m, criterion="distance", method="single")
+    return [list(compress(indices, labels == label)) for label in np.unique(labels)]
 
 
 def _select_main_feature(members: list[Feature], points: FloatArray) -> Feature:
     """Return the most central member, preferring a drivable way of a street, and else a node."""
-    if len(members) == 1:
-        return members[0]
     is_secondary = [
         not (member.is_surface_road if member.kind is PlaceKind.STREET else member.id[0] == "n")
         for member in members

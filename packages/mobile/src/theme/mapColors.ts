@@ -11,12 +11,6 @@ export const lightMapColors = {
   coverageFill: 'rgba(10, 98, 224, 0.08)',
   coverageOutline: 'rgba(10, 98, 224, 0.6)',
   halo: '#FFFFFF',
-  town: '#F5F2EA',
-  building: '#E6DFD2',
-  slope: '#E3EED2',
-  water: '#A3D6F3',
-  road: '#FFFFFF',
-  roadUnderOverlay: '#FFFFFF',
   label: '#4A4F58',
 };
 
@@ -35,11 +29,5 @@ export const darkMapColors: MapColors = {
   coverageFill: 'rgba(121, 180, 255, 0.1)',
   coverageOutline: 'rgba(121, 180, 255, 0.6)',
   halo: '#11151C',
-  town: '#272D38',
-  building: '#323947',
-  slope: '#213034',
-  water: '#14264A',
-  road: '#515B6D',
-  roadUnderOverlay: '#1D222B',
   label: '#C3CAD6',
 };

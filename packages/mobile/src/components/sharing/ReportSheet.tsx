@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { cleanNote } from '../../domain/sharing/reportNote';
 import type { ReportType } from '../../domain/sharing/sharingQueue';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { CloseButton } from '../ui/CloseButton';
 import { DiscardDialog } from '../ui/DiscardDialog';
@@ -19,14 +19,13 @@ import { SendReportButton } from './SendReportButton';
 interface ReportSheetProps {
   /** Read once: the report stays with this road while the vehicle moves on. */
   road: { segmentId: string; streetName: string | null };
-  /** Rendered above the send button. */
-  children?: ReactNode;
+  onHeightChange?: (height: number) => void;
   onClose: () => void;
 }
 
 export function ReportSheet({
   road,
-  children,
+  onHeightChange,
   onClose,
 }: ReportSheetProps): ReactElement {
   const { t } = useTranslation('sharing');
@@ -46,7 +45,12 @@ export function ReportSheet({
       onClose={onClose}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom }]}>
+        <View
+          style={[styles.content, { paddingBottom }]}
+          onLayout={({ nativeEvent }) =>
+            onHeightChange?.(nativeEvent.layout.height + sizes.sheetHandleArea)
+          }
+        >
           <View style={styles.header}>
             <View style={styles.title}>
               <AppText role="heading" variant="title">
@@ -60,7 +64,6 @@ export function ReportSheet({
           </View>
           <ReportTypeGrid selectedType={type} onSelect={setType} />
           <NoteField note={note} onChange={setNote} />
-          {children}
           <SendReportButton
             draft={{ segmentId, type, note }}
             onQueued={onClose}

@@ -1,9 +1,4 @@
-import {
-  useCallback,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,19 +34,20 @@ export function GuidanceScreen({
   const insets = useSafeAreaInsets();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [panelHeight, setPanelHeight] = useState(0);
+  const [reportHeight, setReportHeight] = useState(0);
   const { guidance } = drive;
 
   const closeOverlay = () => setOverlay(null);
   const openReport = () => setOverlay('report');
 
-  const endTrip = useCallback(() => {
+  function endTrip(): void {
     controller.endTrip();
     navigation.popTo('Map');
-  }, [controller, navigation]);
+  }
 
-  // A new handler would take the back button from an open sheet.
-  const confirmEnd = useCallback(() => setOverlay('confirmEnd'), []);
-  useBackHandler(guidance.hasArrived ? endTrip : confirmEnd);
+  useBackHandler(
+    guidance.hasArrived ? endTrip : () => setOverlay('confirmEnd')
+  );
 
   function avoidRoad(road: AvoidableRoad): void {
     closeOverlay();
@@ -80,7 +76,7 @@ export function GuidanceScreen({
       <GuidanceMap
         drive={drive}
         guidanceCamera={guidanceCamera}
-        panelHeight={panelHeight}
+        panelHeight={overlay === 'report' ? reportHeight : panelHeight}
       />
       <View style={[styles.controls, { paddingTop: insets.top }]}>
         <DriveHeader drive={drive} />
@@ -107,6 +103,7 @@ export function GuidanceScreen({
       {overlay === 'report' && (
         <ReportSheet
           road={findSegment(guidance.route, getAlongM(guidance.tracking))}
+          onHeightChange={setReportHeight}
           onClose={closeOverlay}
         />
       )}

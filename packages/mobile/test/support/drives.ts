@@ -82,7 +82,11 @@ export function buildRoute(
   const geometry = parsePath(path);
   const { distancesM } = measureLine(geometry);
   const [departure, arrival] = buildCandidate({ geometry }).steps;
-  const stepFields = { 0: departure, ...turns, [geometry.length - 1]: arrival };
+  const stepFields: Record<number, Partial<Step>> = {
+    0: departure,
+    ...turns,
+    [geometry.length - 1]: arrival,
+  };
   const indices = Object.keys(stepFields).map(Number);
   const steps = indices.map((geometryIdx, stepIndex) => {
     const endIndex = indices[stepIndex + 1] ?? geometryIdx;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '../../domain/clamp';
 import { getDriveStatus } from '../../domain/guidance/driveStatus';
 import type { Itinerary } from '../../domain/guidance/itinerary';
 import type { GuidanceCamera } from '../../hooks/guidance/useGuidanceCamera';
@@ -25,8 +26,10 @@ import {
 
 /** The interval between fixes, so that the camera never stands still. */
 const CAMERA_DURATION_MS = 1000;
-/** The vehicle's distance above the panel, in points. */
-const VEHICLE_OFFSET = 125;
+// The vehicle's distance above the panel shrinks to keep it below the header.
+const MAX_VEHICLE_OFFSET = 125;
+const MIN_VEHICLE_OFFSET = 36;
+const HEADER_CLEARANCE = 320;
 const ARRIVAL_MARGIN = 24;
 
 interface GuidanceMapProps {
@@ -100,6 +103,12 @@ function useMapPadding(panelHeight: number, hasArrived: boolean): MapPadding {
       left: ARRIVAL_MARGIN,
     };
   }
-  const top = Math.max(insets.top, height - panelHeight - 2 * VEHICLE_OFFSET);
+  const panelTop = height - panelHeight;
+  const offset = clamp(
+    panelTop - HEADER_CLEARANCE,
+    MIN_VEHICLE_OFFSET,
+    MAX_VEHICLE_OFFSET
+  );
+  const top = Math.max(0, panelTop - 2 * offset);
   return { top, right: 0, bottom: panelHeight, left: 0 };
 }

@@ -72,6 +72,7 @@ export function buildVehicleMarker(
   return {
     id: isStale ? 'stale-vehicle' : 'vehicle',
     coordinate: pose.point,
+    isAnimated: true,
     anchor: CENTER_ANCHOR,
     content: <VehicleArrow isStale={isStale} />,
   };

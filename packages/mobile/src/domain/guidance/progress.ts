@@ -24,6 +24,8 @@ const SPEED_MARGIN_MPS = 20;
 /** Below this speed, the vehicle may be reversing to let another pass. */
 const MIN_WRONG_WAY_SPEED_MPS = 3;
 const MEASURED_SPEED_ERROR_RATIO = 0.5;
+/** Lets a wrong estimate converge on the fixes while the vehicle stands. */
+const MIN_SPEED_ERROR_MPS = 1.5;
 const UNMEASURED_SPEED_ERROR_MPS = 15;
 const ACCELERATION_ERROR_MPS2 = 0.1;
 /** In multiples of the position error. */
@@ -115,7 +117,7 @@ function predictProgress(
   const maxSpeedMps = Math.max(progress.speedMps, speedMps) + SPEED_MARGIN_MPS;
   return {
     expectedAlongM: progress.alongM + meanSpeedMps * elapsedS,
-    alongErrorM: speedErrorMps * elapsedS,
+    alongErrorM: Math.max(speedErrorMps, MIN_SPEED_ERROR_MPS) * elapsedS,
     range: {
       fromM: progress.furthestM - MAX_BACKTRACK_M,
       toM:

@@ -76,7 +76,7 @@ export const guidance: Translation<typeof english> = {
   mute: 'Disattiva la voce',
   unmute: 'Attiva la voce',
   recenter: 'Ricentra',
-  reportRoad: 'Segnala strada',
+  reportRoad: 'Segnala',
   end: 'Fine',
   endDialog: {
     title: 'Terminare il viaggio?',

@@ -12,6 +12,10 @@ from largo.db.engine import CONNECTION_ERRORS, describe_connection_error
 from largo.notifications import listen_for_releases
 from largo.settings import Settings
 from largo.snapshot.loading import Snapshot, load_snapshot
+from largo.snapshot.memory import release_free_memory
+
+# By then, the requests that began on the previous snapshot have ended.
+REQUEST_DRAIN_DURATION_S = 10
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +38,7 @@ class SnapshotWatcher:
             await self._refresh_snapshot()
         async with anyio.create_task_group() as tasks:
             tasks.start_soon(self._poll_database)
+            tasks.start_soon(self._release_memory_after_switches)
             tasks.start_soon(listen_for_releases, self._settings, self._is_refresh_due.set)
             yield
             tasks.cancel_scope.cancel()
@@ -47,6 +52,11 @@ class SnapshotWatcher:
                 yield sent_version
             else:
                 await self._has_new_version.wait()
+
+    async def _release_memory_after_switches(self) -> None:
+        async for _ in self.iterate_versions():
+            await asyncio.sleep(REQUEST_DRAIN_DURATION_S)
+            await asyncio.to_thread(release_free_memory)
 
     async def _poll_database(self) -> None:
         is_failing = False
@@ -64,9 +74,9 @@ class SnapshotWatcher:
                 is_failing = True
 
     async def _refresh_snapshot(self) -> None:
-        previous = self.snapshot
-        self.snapshot = await asyncio.to_thread(load_snapshot, self._engine, previous)
-        if self.snapshot and (previous is None or previous.version != self.snapshot.version):
+        previous_version = self.snapshot.version if self.snapshot else None
+        self.snapshot = await asyncio.to_thread(load_snapshot, self._engine, self.snapshot)
+        if self.snapshot and self.snapshot.version != previous_version:
             logger.info("Serving model version %s", self.snapshot.model_version)
             self._has_new_version.set()
             self._has_new_version = asyncio.Event()

@@ -1,6 +1,10 @@
 """Endpoints that are answered from memory, without PostgreSQL or Redis."""
 
-from fastapi import APIRouter, Depends, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Body, Depends, Response
+from fastapi.exceptions import RequestValidationError
+from pydantic import PlainValidator, ValidationError
 
 from largo.api.dependencies import CurrentSnapshot, Pool, limit_request_rate
 from largo.api.errors import describe_errors
@@ -9,7 +13,12 @@ from largo.geocoding import search
 from largo.geocoding.schemas import GeocodeRequest, GeocodeResponse
 from largo.routing.schemas import RoutesRequest, RoutesResponse
 from largo.scoring import overlay, route_score
+from largo.scoring.context import ScoringContext
 from largo.scoring.schemas import RoadsRequest, RoadsResponse, ScoreRequest, ScoreResponse
+
+UnvalidatedScoreRequest = Annotated[
+    object, Body(), PlainValidator(lambda body: body, json_schema_input_type=ScoreRequest)
+]
 
 router = APIRouter(
     tags=["planning"],
@@ -25,9 +34,11 @@ async def plan_routes(request: RoutesRequest, snapshot: CurrentSnapshot, pool: P
 
 
 @router.post("/score", response_model=ScoreResponse)
-async def score_routes(request: ScoreRequest, snapshot: CurrentSnapshot, pool: Pool) -> Response:
+async def score_routes(
+    body: UnvalidatedScoreRequest, snapshot: CurrentSnapshot, pool: Pool
+) -> Response:
     """Score each geometry for the vehicle."""
-    return await pool.compute_response(route_score.score_routes, snapshot.context, request)
+    return await pool.compute_response(_validate_and_score, snapshot.context, body)
 
 
 @router.post("/geocode", response_model=GeocodeResponse)
@@ -51,3 +62,13 @@ async def get_coverage(snapshot: CurrentSnapshot) -> CoverageResponse:
         dataset_date=snapshot.dataset.data_timestamp,
         is_sample=snapshot.dataset.is_sample,
     )
+
+
+def _validate_and_score(context: ScoringContext, body: object) -> ScoreResponse:
+    """Validation decodes and measures every polyline, which is too slow for the event loop."""
+    try:
+        request = ScoreRequest.model_validate(body)
+    except ValidationError as error:
+        details = [{**detail, "loc": ("body", *detail["loc"])} for detail in error.errors()]
+        raise RequestValidationError(details) from error
+    return route_score.score_routes(context, request)

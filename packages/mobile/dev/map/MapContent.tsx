@@ -76,7 +76,13 @@ export function MapContent({
     <>
       {region && <BaseMap map={map} region={region} />}
       {markers.map((marker, index) => (
-        <PreviewMarker key={marker.id} {...marker} map={map} zIndex={index} />
+        <PreviewMarker
+          key={marker.id}
+          {...marker}
+          map={map}
+          zIndex={index}
+          cameraDurationMs={props.cameraDurationMs}
+        />
       ))}
     </>
   );

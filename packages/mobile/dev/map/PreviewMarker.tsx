@@ -2,21 +2,29 @@ import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
+import { useAnimatedCoordinate } from '../../src/services/device/map/useAnimatedCoordinate';
 import type { MapMarker } from '../../src/services/mapView';
 
 interface PreviewMarkerProps extends MapMarker {
   map: MapLibreMap;
   zIndex: number;
+  cameraDurationMs: number;
 }
 
 export function PreviewMarker({
   map,
   zIndex,
-  coordinate: [lng, lat],
+  cameraDurationMs,
+  coordinate,
+  isAnimated,
   anchor,
   content,
   onPress,
 }: PreviewMarkerProps) {
+  const [lng, lat] = useAnimatedCoordinate(
+    coordinate,
+    isAnimated ? cameraDurationMs : 0
+  );
   const [marker] = useState(createMarker);
 
   useEffect(() => {

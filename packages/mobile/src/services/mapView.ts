@@ -24,7 +24,10 @@ export interface MapMarker {
   coordinate: LngLat;
   /** The point of `content` that sits on `coordinate`, each axis in [0, 1]. */
   anchor: { x: number; y: number };
+  /** Android draws it as a bitmap, so it cannot animate or overflow its box. */
   content: ReactElement;
+  /** Moves to each new coordinate in `cameraDurationMs`, with the camera. */
+  isAnimated?: boolean;
   onPress?: () => void;
 }
 
@@ -47,7 +50,7 @@ export type MapCamera =
     };
 
 export interface MapViewProps {
-  /** The map moves whenever the identity of this object changes. */
+  /** Applied when its identity changes and, until the user pans, when `padding` does. */
   camera: MapCamera;
   cameraDurationMs: number;
   /** The edges that controls cover. The camera and attribution avoid them. */

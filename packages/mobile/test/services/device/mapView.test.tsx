@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { PixelRatio, Text } from 'react-native';
 
@@ -7,6 +7,7 @@ import { createMapView } from '../../../src/services/device/map/createMapView';
 import type {
   MapCamera,
   MapLine,
+  MapMarker,
   MapViewProps,
 } from '../../../src/services/mapView';
 import { nativeMethods } from '../../support/mockNativeMaps';
@@ -30,6 +31,12 @@ const LINE: MapLine = {
   ],
   color: '#1DB25D',
   width: 4,
+};
+const MARKER: MapMarker = {
+  id: 'pin',
+  coordinate: [14, 37],
+  anchor: { x: 0.5, y: 1 },
+  content: <Text>Pin</Text>,
 };
 const i18n = createI18n('en');
 
@@ -168,6 +175,21 @@ describe.each(PLATFORMS)('on %s', platformName => {
     expect(onLongPress).toHaveBeenCalledWith([14.2, 37.3]);
   });
 
+  it('moves an animated marker over the duration of the camera', () => {
+    const marker = { ...MARKER, isAnimated: true };
+    const getLongitude = () =>
+      screen.getByTestId('marker').props.coordinate.longitude;
+
+    renderMap({ markers: [marker] }).setProps({
+      markers: [{ ...marker, coordinate: [15, 37] }],
+    });
+
+    act(() => jest.advanceTimersByTime(250));
+    expect(getLongitude()).toBeCloseTo(14.5, 1);
+    act(() => jest.advanceTimersByTime(300));
+    expect(getLongitude()).toBe(15);
+  });
+
   it('does not redraw the lines when the camera moves', () => {
     const { setProps } = renderMap({ lines: [LINE] });
     const { coordinates } = screen.getByTestId('polyline').props;
@@ -193,16 +215,7 @@ describe('only on ios', () => {
   });
 
   it("converts a marker's anchor to a centre offset", () => {
-    renderMap({
-      markers: [
-        {
-          id: 'pin',
-          coordinate: [14.2, 37.3],
-          anchor: { x: 0.5, y: 1 },
-          content: <Text>Pin</Text>,
-        },
-      ],
-    });
+    renderMap({ markers: [MARKER] });
 
     fireEvent(screen.getByText('Pin'), 'layout', {
       nativeEvent: { layout: { width: 30, height: 40 } },

@@ -95,6 +95,7 @@ export function NativeMap({ tileUrl, ...props }: NativeMapProps) {
             key={marker.id}
             {...marker}
             zIndex={FIRST_MARKER_Z_INDEX + index}
+            cameraDurationMs={props.cameraDurationMs}
           />
         ))}
       </MapView>

@@ -4,14 +4,26 @@ import { Marker, type MapMarker as MarkerHandle } from 'react-native-maps';
 
 import type { MapMarker } from '../../mapView';
 import { toLatLng } from './latLng';
+import { useAnimatedCoordinate } from './useAnimatedCoordinate';
+
+interface NativeMarkerProps extends MapMarker {
+  zIndex: number;
+  cameraDurationMs: number;
+}
 
 export function NativeMarker({
   coordinate,
   anchor,
   content,
   onPress,
+  isAnimated,
   zIndex,
-}: MapMarker & { zIndex: number }) {
+  cameraDurationMs,
+}: NativeMarkerProps) {
+  const drawnCoordinate = useAnimatedCoordinate(
+    coordinate,
+    isAnimated ? cameraDurationMs : 0
+  );
   const markerRef = useRef<MarkerHandle>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
 
@@ -25,7 +37,7 @@ export function NativeMarker({
   return (
     <Marker
       ref={markerRef}
-      coordinate={toLatLng(coordinate)}
+      coordinate={toLatLng(drawnCoordinate)}
       // Google Maps reads `anchor`, and MapKit reads `centerOffset`.
       anchor={anchor}
       centerOffset={{

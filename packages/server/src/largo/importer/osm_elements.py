@@ -4,6 +4,7 @@ An example of a line: w7 dV t2026-01-31T08:00:00Z Tname=Via%20%Roma Nn1x14.2y37.
 """
 
 import re
+from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
@@ -81,8 +82,11 @@ def _split_fields(line: str) -> list[str]:
 def _parse_tags(text: str) -> dict[str, str]:
     if not text:
         return {}
-    words = [
-        _ESCAPED_CHARACTER.sub(lambda match: chr(int(match[1], 16)), word) if "%" in word else word
-        for word in text.replace("=", ",").split(",")
-    ]
-    return dict(zip(words[0::2], words[1::2], strict=True))
+    words = map(_unescape_text, text.replace("=", ",").split(","))
+    # Both arguments are one iterator, so each key is paired with the value after it.
+    return dict(zip(words, words, strict=True))
+
+
+@lru_cache(maxsize=50_000)
+def _unescape_text(text: str) -> str:
+    return _ESCAPED_CHARACTER.sub(lambda match: chr(int(match[1], 16)), text)

@@ -3,11 +3,8 @@ import { settingsRecord } from '../src/services/storage/settingsRecord';
 import { getStorageKey } from '../src/services/storage/storedRecord';
 import { vehiclesRecord } from '../src/services/storage/vehiclesRecord';
 import { expect, test } from './support/fixtures';
-import {
-  startDrive,
-  submitReport,
-  watchReportCount,
-} from './support/reportSteps';
+import { getGuidanceButton, startGuidance } from './support/guidanceSteps';
+import { submitReport, watchReportCount } from './support/reportSteps';
 import { deleteAllData, openSettings } from './support/settingsSteps';
 
 test('deleting all data returns to first launch and deletes the old installId', async ({
@@ -47,11 +44,11 @@ test('deleting all data after a shared trip clears the phone and the real server
 }) => {
   const getReportCount = watchReportCount(page);
   await app.launch({ vehicle: 'van' });
-  await startDrive(app, suggestions);
+  await startGuidance(app, suggestions.destinations[0].label);
   await submitReport(app);
   await page.getByRole('button', { name: 'Turn on and send' }).click();
   await expect.poll(getReportCount).toBe(1);
-  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await getGuidanceButton(app, 'End').click();
   await openSettings(app);
 
   await deleteAllData(app);

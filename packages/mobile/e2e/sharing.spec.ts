@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { settingsRecord } from '../src/services/storage/settingsRecord';
 import { reportsRecord } from '../src/services/storage/sharingRecords';
 import { expect, test } from './support/fixtures';
-import { startDrive, submitReport } from './support/reportSteps';
+import { getGuidanceButton, startGuidance } from './support/guidanceSteps';
+import { submitReport } from './support/reportSteps';
 import { openSettings } from './support/settingsSteps';
 import { submitCustomVehicle } from './support/vehicleSteps';
 
@@ -29,7 +30,7 @@ test('a report with sharing off prompts to turn it on and sends nothing', async 
 }) => {
   const getTraffic = recordTraffic(page);
   await app.launch({ vehicle: 'van' });
-  await startDrive(app, suggestions);
+  await startGuidance(app, suggestions.destinations[0].label);
 
   await submitReport(app);
 
@@ -49,9 +50,9 @@ test('a journey with sharing off sends no installId and no vehicle name', async 
   const getTraffic = recordTraffic(page);
   await app.launch();
   await submitCustomVehicle(app, { name: vehicleName });
-  await page.waitForRequest('/api/roads');
-  await startDrive(app, suggestions);
-  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await expect.poll(getTraffic).toContain('/api/roads');
+  await startGuidance(app, suggestions.destinations[0].label);
+  await getGuidanceButton(app, 'End').click();
   await app.launch();
   await openSettings(app);
 

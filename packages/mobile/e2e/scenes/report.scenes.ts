@@ -1,9 +1,9 @@
-import { startDrive } from '../support/reportSteps';
+import { startGuidance } from '../support/guidanceSteps';
 import { scene } from '../support/sceneFixtures';
 
 scene('report', async ({ app, page, t, suggestions, capture }) => {
   await app.launch({ vehicle: 'van' });
-  await startDrive(app, suggestions);
+  await startGuidance(app, suggestions.destinations[0].label);
   await page.getByRole('button', { name: t('guidance:reportRoad') }).click();
   await capture('report');
 

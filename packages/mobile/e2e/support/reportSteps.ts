@@ -1,14 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Suggestions } from '../../dev/devApi';
 import { zScoreResponse } from '../../src/services/api/generated/zod.gen';
-import { planTrip, startRoute } from './planningSteps';
 import type { PreviewApp } from './PreviewApp';
-
-export async function startDrive(app: PreviewApp, suggestions: Suggestions) {
-  await planTrip(app, suggestions.destinations[0]);
-  await startRoute(app, 'comfort');
-}
 
 export async function submitReport({ page, t }: PreviewApp) {
   await page.getByRole('button', { name: t('guidance:reportRoad') }).click();

@@ -28,14 +28,13 @@ interface CoverageValue {
   refresh: () => void;
 }
 
+const RETRY_DELAY_MS = 60_000;
 const NO_AREAS: CoverageArea[] = [];
 
 const CoverageContext = createContext<CoverageValue | null>(null);
 
 /** Keeps the coverage current while the app is online and in the foreground. */
-export function CoverageProvider({
-  children,
-}: PropsWithChildren): ReactElement {
+function useLiveCoverage(): CoverageValue {
   const { coverageSource } = useServices();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -50,12 +49,22 @@ export function CoverageProvider({
       return;
     }
     let isCurrent = true;
+    const retryTimer = setTimeout(
+      () => dispatch({ type: 'requested' }),
+      RETRY_DELAY_MS
+    );
     coverageSource.getCoverage().then(
-      loaded => isCurrent && dispatch({ type: 'loaded', coverage: loaded }),
+      loaded => {
+        clearTimeout(retryTimer);
+        if (isCurrent) {
+          dispatch({ type: 'loaded', coverage: loaded });
+        }
+      },
       () => isCurrent && dispatch({ type: 'failed' })
     );
     return () => {
       isCurrent = false;
+      clearTimeout(retryTimer);
     };
   }, [coverageSource, isActive, requestId]);
 
@@ -69,7 +78,7 @@ export function CoverageProvider({
   }, [coverageSource, isActive]);
 
   const refresh = useCallback(() => dispatch({ type: 'requested' }), []);
-  const value = useMemo(
+  return useMemo(
     () => ({
       status: status === 'loading' && !isOnline ? 'failed' : status,
       areas: coverage?.areas ?? NO_AREAS,
@@ -80,6 +89,12 @@ export function CoverageProvider({
     }),
     [status, isOnline, coverage, refresh]
   );
+}
+
+export function CoverageProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const value = useLiveCoverage();
   return <CoverageContext value={value}>{children}</CoverageContext>;
 }
 

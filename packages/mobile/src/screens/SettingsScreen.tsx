@@ -14,6 +14,7 @@ import { ListGroup } from '../components/ui/ListGroup';
 import { ListRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
 import { useActiveVehicle } from '../hooks/useActiveVehicle';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { ScreenProps } from '../navigation/types';
 
 export function SettingsScreen({
@@ -21,6 +22,7 @@ export function SettingsScreen({
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'vehicles']);
   const vehicle = useActiveVehicle();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen title={t('title')}>
@@ -28,15 +30,18 @@ export function SettingsScreen({
         <ListRow
           title={t('vehicles:list.title')}
           leading={<IconTile icon={CarFront} />}
+          subtitle={isLargeText ? vehicle.name : undefined}
           trailing={
-            <AppText
-              variant="paragraph"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.vehicleName}
-            >
-              {vehicle.name}
-            </AppText>
+            !isLargeText && (
+              <AppText
+                variant="paragraph"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.vehicleName}
+              >
+                {vehicle.name}
+              </AppText>
+            )
           }
           hasChevron
           hasSeparator

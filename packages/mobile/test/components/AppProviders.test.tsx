@@ -4,7 +4,7 @@ import { preferencesRecord } from '../../src/services/storage/preferencesRecord'
 import { getStorageKey } from '../../src/services/storage/storedRecord';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
 import { seedVehicle } from '../support/storedRecords';
 
 let services: FakeServices;

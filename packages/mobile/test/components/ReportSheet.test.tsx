@@ -1,13 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { AppProviders } from '../../src/components/AppProviders';
 import { ReportSheet } from '../../src/components/sharing/ReportSheet';
 import { ServicesProvider } from '../../src/context/ServicesContext';
 import { reportsRecord } from '../../src/services/storage/sharingRecords';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
+import { mockPlatform } from '../support/nativePlatform';
 import { advanceTime } from '../support/renderApp';
-import { pressButton, relaunchApp } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
+import { relaunchApp } from '../support/settingsSteps';
 import { readRecord, seedSharing } from '../support/storedRecords';
 
 const onClose = jest.fn();
@@ -146,4 +149,16 @@ describe('with sharing on', () => {
       expect(thirdLaunch.services.sharingApi.sendReport).not.toHaveBeenCalled();
     });
   });
+});
+
+it("closes on Android's back button", async () => {
+  mockPlatform('android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSheet();
+
+  for (const [type, listener] of addEventListener.mock.calls) {
+    listener({ type, timeStamp: 0 });
+  }
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

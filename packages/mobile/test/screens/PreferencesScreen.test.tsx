@@ -4,7 +4,8 @@ import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { preferencesRecord } from '../../src/services/storage/preferencesRecord';
 import type { FakeServices } from '../support/fakeServices';
 import { advanceTime } from '../support/renderApp';
-import { pressButton, renderSettings } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
+import { renderSettings } from '../support/settingsSteps';
 import { readRecord } from '../support/storedRecords';
 
 let services: FakeServices;

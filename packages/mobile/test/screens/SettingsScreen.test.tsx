@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { toPosition } from '../../src/domain/geo';
 import { ApiError } from '../../src/services/apiError';
@@ -7,7 +6,10 @@ import { settingsRecord } from '../../src/services/storage/settingsRecord';
 import { reportsRecord } from '../../src/services/storage/sharingRecords';
 import { buildCoverage, buildPoint } from '../support/builders';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
-import { pressButton, renderSettings } from '../support/settingsSteps';
+import { mockPlatform } from '../support/nativePlatform';
+import { advanceTime } from '../support/renderApp';
+import { pressButton } from '../support/planningSteps';
+import { renderSettings } from '../support/settingsSteps';
 import { buildReport, readRecord, seedRecord } from '../support/storedRecords';
 
 const [MAZZARINO] = buildCoverage().areas;
@@ -109,18 +111,7 @@ describe('coverage', () => {
 });
 
 describe('live updates', () => {
-  async function setAppState(state: AppStateStatus) {
-    AppState.currentState = state;
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-        .calls) {
-        listener(state);
-      }
-    });
-  }
-
   beforeEach(() => renderSettings(services));
-  afterEach(() => setAppState('active'));
 
   it('reloads the towns when a new model version is pushed', async () => {
     mockCoverage({ areas: [MAZZARINO, ENNA], modelVersion: '99' });
@@ -149,13 +140,28 @@ describe('live updates', () => {
     expect(screen.getByText('Mazzarino')).toBeOnTheScreen();
   });
 
-  it('holds a socket only in the foreground', async () => {
-    await setAppState('background');
-    expect(services.coverageSource.getWatcherCount()).toBe(0);
+  it('repeats a failed reload after a minute', async () => {
+    mockCoverage({ areas: [MAZZARINO, ENNA], modelVersion: '99' });
+    services.coverageSource.getCoverage.mockRejectedValueOnce(
+      new ApiError('timeout')
+    );
+    await services.coverageSource.emitModelVersion('99');
 
-    await setAppState('active');
-    expect(services.coverageSource.getWatcherCount()).toBe(1);
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Enna')).toBeOnTheScreen();
   });
+});
+
+it('holds the updates socket only in the foreground', async () => {
+  const { setAppState } = mockPlatform('ios');
+  await renderSettings(services);
+
+  await act(() => setAppState('background'));
+  expect(services.coverageSource.getWatcherCount()).toBe(0);
+
+  await act(() => setAppState('active'));
+  expect(services.coverageSource.getWatcherCount()).toBe(1);
 });
 
 describe('privacy', () => {

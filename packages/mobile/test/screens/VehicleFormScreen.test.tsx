@@ -7,7 +7,7 @@ import { vehiclesRecord } from '../../src/services/storage/vehiclesRecord';
 import { lightColors } from '../../src/theme/colors';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
 import { buildVehicle, readRecord, seedRecord } from '../support/storedRecords';
 
 const WIDTH = 'Width with mirrors';
@@ -146,7 +146,7 @@ describe('a saved vehicle', () => {
     await submitFields({ Height: '2.25' });
 
     expect(screen.getByText('2.25 m')).toBeOnTheScreen();
-    expect(screen.getByText('· Custom')).toBeOnTheScreen();
+    expect(screen.getByText('Custom')).toBeOnTheScreen();
   });
 
   it('is deleted after confirmation', async () => {

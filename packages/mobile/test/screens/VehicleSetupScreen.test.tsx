@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { vehiclesRecord } from '../../src/services/storage/vehiclesRecord';
 import { createFakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton, relaunchApp } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
+import { relaunchApp } from '../support/settingsSteps';
 import { readRecord } from '../support/storedRecords';
 
 it('lists the manufacturer model first, selected', async () => {

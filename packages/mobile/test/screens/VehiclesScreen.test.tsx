@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { vehiclesRecord } from '../../src/services/storage/vehiclesRecord';
 import { createFakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
 import { buildVehicle, seedRecord } from '../support/storedRecords';
 
 beforeEach(async () => {

@@ -5,11 +5,8 @@ import { reportsRecord } from '../../src/services/storage/sharingRecords';
 import { vehiclesRecord } from '../../src/services/storage/vehiclesRecord';
 import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { advanceTime } from '../support/renderApp';
-import {
-  pressButton,
-  relaunchApp,
-  renderSettings,
-} from '../support/settingsSteps';
+import { pressButton } from '../support/planningSteps';
+import { relaunchApp, renderSettings } from '../support/settingsSteps';
 import {
   buildReport,
   INSTALL_ID,

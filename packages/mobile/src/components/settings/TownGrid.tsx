@@ -2,10 +2,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+} from 'react-native';
 
 import type { CoverageArea } from '../../domain/apiTypes';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -13,6 +17,8 @@ import { Skeleton } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 
 const SKELETON_CELL_COUNT = 9;
+/** Fits a name of 12 letters at the default text size. */
+const MIN_CELL_WIDTH = 108;
 
 interface TownGridProps {
   areas: CoverageArea[];
@@ -31,6 +37,13 @@ function compareAreas(first: CoverageArea, second: CoverageArea): number {
   );
 }
 
+function useCellWidth(): DimensionValue {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 3 * spacing.lg;
+  const columnCount = Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale));
+  return `${Math.floor(100 / Math.max(1, columnCount))}%`;
+}
+
 export function TownGrid({ areas, onAreaPress }: TownGridProps): ReactElement {
   return (
     <View style={styles.grid}>
@@ -47,6 +60,7 @@ export function TownGrid({ areas, onAreaPress }: TownGridProps): ReactElement {
 
 export function TownGridSkeleton(): ReactElement {
   const { t } = useTranslation('settings');
+  const width = useCellWidth();
   return (
     <View
       accessible
@@ -55,7 +69,7 @@ export function TownGridSkeleton(): ReactElement {
       style={styles.grid}
     >
       {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, { width }]}>
           <Skeleton width="80%" height={sizes.icon.inline} />
         </View>
       ))}
@@ -66,12 +80,12 @@ export function TownGridSkeleton(): ReactElement {
 function TownCell({ area, onPress }: TownCellProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const width = useCellWidth();
   const Icon = area.hasData ? MapPin : MapPinOff;
   return (
     <Touchable
       accessibilityHint={t('coverage.showOnMap')}
-      style={[styles.cell, isLargeText && styles.fullCell]}
+      style={[styles.cell, { width }]}
       onPress={onPress}
     >
       <Icon
@@ -103,12 +117,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
   },
   cell: {
-    width: '33.3%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
   },
-  fullCell: { width: '100%' },
   text: { flex: 1 },
 });

@@ -12,7 +12,7 @@ export function CheckMark({ size = 24 }: { size?: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.disc, { width: size, height: size }]}>
-      <Check size={size * 0.65} strokeWidth={3} color={colors.surface} />
+      <Check size={size * 0.65} strokeWidth={3} color={colors.onPrimary} />
     </View>
   );
 }
@@ -22,6 +22,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
-    backgroundColor: colors.primaryText,
+    backgroundColor: colors.primary,
   },
 }));

@@ -54,8 +54,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrolled: { borderTopColor: colors.border },
   content: {
     gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
   },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -37,7 +37,7 @@ export function showToast(
 
 /** Toasts sit above a screen's bottom buttons, clear of the next maneuver. */
 export function ToastHost(): ReactElement {
-  const bottomOffset = useBottomPadding() + sizes.button.large + spacing.lg;
+  const bottomOffset = useBottomPadding() + sizes.button.large + spacing.sm;
   return (
     <Toast
       config={TOAST_CONFIG}
@@ -65,9 +65,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
+    gap: spacing.md,
+    padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     ...shadows.floating,

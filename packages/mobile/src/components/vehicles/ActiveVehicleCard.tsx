@@ -34,7 +34,7 @@ export function ActiveVehicleCard({
               <Badge label={t('source.approximate')} isOnFill />
             ) : (
               <AppText variant="caption" color="textSecondary">
-                · {t(`source.${vehicle.source}`)}
+                {t(`source.${vehicle.source}`)}
               </AppText>
             )}
           </View>
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xxs,
+    columnGap: spacing.sm,
   },
   figures: {
     flexDirection: 'row',

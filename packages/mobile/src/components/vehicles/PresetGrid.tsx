@@ -75,7 +75,7 @@ function PresetTile({
       <View style={styles.picture}>
         <VehicleSilhouette
           dimensions={preset.dimensions}
-          width={94}
+          width={90}
           isActive={isSelected}
         />
       </View>
@@ -131,11 +131,13 @@ const styles = StyleSheet.create({
   picture: { height: 46, justifyContent: 'flex-end', marginBottom: 2 },
   detail: {
     minHeight: sizes.badge,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
   },
-  check: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  // On the corner, clear of the tallest silhouette.
+  check: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },
 });

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { VehicleDimensions } from '../../domain/apiTypes';
 import type { VehicleSource } from '../../domain/vehicles/vehicle';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSizeDescription } from '../../hooks/useSizeDescription';
+import { joinDetails } from '../../i18n/joinDetails';
 import { sizes, spacing } from '../../theme/metrics';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -32,6 +34,7 @@ export function VehicleRow({
   const { t } = useTranslation('vehicles');
   const sizeDescription = useSizeDescription(dimensions);
   const width = useFormatters().formatMetres(dimensions.widthMirrorsM, 2);
+  const isLargeText = useIsLargeText();
   const sourceLabel = t(`source.${source}`);
   const isApproximate = source === 'approximate';
 
@@ -39,11 +42,15 @@ export function VehicleRow({
     <View style={styles.container}>
       <ListRow
         title={name}
-        subtitle={isApproximate ? sizeDescription : `${width} · ${sourceLabel}`}
+        subtitle={
+          isApproximate ? sizeDescription : joinDetails([width, sourceLabel])
+        }
         leading={
-          <View style={styles.silhouette}>
-            <VehicleSilhouette dimensions={dimensions} width={82} />
-          </View>
+          !isLargeText && (
+            <View style={styles.silhouette}>
+              <VehicleSilhouette dimensions={dimensions} width={82} />
+            </View>
+          )
         }
         trailing={
           <View style={action && styles.actionSpace}>

@@ -63,7 +63,7 @@ export const settings: Translation<typeof english> = {
     title: 'Privacy',
     share: 'Condividi dati anonimi',
     shareDetail: 'Segnalazioni e orari dei viaggi',
-    noteTitle: 'Nessun account, nessun tracciamento',
+    noteTitle: 'Né account né tracciamento',
     note: 'Largo non raccoglie nome, e-mail o identificativi pubblicitari. Ricerche, percorsi e misure del veicolo arrivano al nostro server senza alcun ID. Mapbox e le mappe del telefono (Mappe di Apple o Google Maps) vedono l’area sullo schermo.',
     queued_one: '{{count}} segnalazione è in attesa di invio.',
     queued_other: '{{count}} segnalazioni sono in attesa di invio.',
@@ -85,7 +85,7 @@ export const settings: Translation<typeof english> = {
     creditsTitle: 'Fonti dei dati',
     credits:
       'Strade ©\u00a0contributori di OpenStreetMap, con licenza ODbL. Mappa ©\u00a0Mapbox. Altimetria: Copernicus DEM ©\u00a0DLR e.V. e Airbus Defence and Space GmbH, fornita da Unione europea ed ESA.',
-    datasetDate: 'Data dei dati stradali: {{date}}.',
+    datasetDate: 'Aggiornamento delle strade: {{date}}.',
     version: 'Largo {{version}}',
     versions: 'Largo {{version}} · Versione dei punteggi {{modelVersion}}',
   },

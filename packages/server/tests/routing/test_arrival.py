@@ -134,3 +134,12 @@ def test_walk_is_at_most_1500_m(east_m, candidate_count):
     response = plan_routes(build_chain(maxheight="2.5"), WEST, (east_m, 0), MOTORHOME)
 
     assert len(response.candidates) == candidate_count
+
+
+def test_destination_on_an_isolated_way_is_walked_to():
+    document = build_chain()
+    add_road(document, [(-100, 30), (-100, 200)], name="Isolated")
+
+    response = plan_routes(document, (-120, 0), (-100, 200))
+
+    assert (response.departure_point, response.arrival_point.walk_distance_m) == (None, 200)

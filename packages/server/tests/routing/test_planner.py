@@ -15,7 +15,7 @@ from tests.routing.builders import (
     build_town,
     plan_routes,
 )
-from tests.scoring.builders import build_street
+from tests.scoring.builders import build_street, score_geometry
 
 AT_SEA = (0, 50_000)
 LOOP = [(0, 0), (40, 0), (40, 40), (0, 40), (0, 0)]
@@ -114,3 +114,13 @@ def test_avoided_segments_do_not_affect_the_next_request():
     planner.plan_routes(build_request(avoid=[expected.candidates[0].segments[1].segment_id]))
 
     assert planner.plan_routes(build_request()) == expected
+
+
+def test_empty_route_at_the_mouth_of_a_blocked_alley_is_not_excluded():
+    document = build_street(width="2")
+    add_road(document, [(0, -100), (0, 0), (0, 100)])
+    planner = build_planner(document)
+
+    [route] = planner.plan_routes(build_request((20, 0), (80, 0))).candidates
+
+    assert not score_geometry(planner.context, route.geometry).excluded

@@ -25,7 +25,9 @@ class ReferenceGraph:
     def __init__(self, router, cost_function):
         table, profile = router.table, router.profile
         flags, size = profile.flags, len(profile.flags)
-        states = zip(flags, profile.durations_s, profile.discomforts_m, strict=True)
+        states = zip(
+            flags, profile.durations_s.tolist(), profile.discomforts_m.tolist(), strict=True
+        )
         self.state_costs = np.array(
             [costs.compute_state_cost(cost_function, *row) for row in states]
         )

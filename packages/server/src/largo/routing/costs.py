@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 import numpy as np
-from numba import njit
+from numba.extending import register_jitable
 
 from largo.arrays import FloatArray, IntArray
 
@@ -73,7 +73,7 @@ STRICT = CostFunction(IMPASSABLE | CLOSED | MARGINAL)
 RELAXED = CostFunction(IMPASSABLE | CLOSED, MARGINAL, turn_costs=TurnCosts(marginal=PENALTY_S))
 
 
-@njit(nogil=True, cache=True)
+@register_jitable
 def compute_state_cost(
     cost_function: CostFunction, flags: int, duration_s: float, discomfort_m: float
 ) -> float:
@@ -85,7 +85,7 @@ def compute_state_cost(
     return cost
 
 
-@njit(nogil=True, cache=True)
+@register_jitable
 def get_forbidden_flags(cost_function: CostFunction, current_flags: int) -> int:
     """Return the flags that bar a search from a state, coming from one with current_flags."""
     return cost_function.forbidden_flags | (cost_function.end_only_flags & ~current_flags)

@@ -55,29 +55,40 @@ def choose_departure(
 ) -> Departure | None:
     """Return the starts on the best-ranked road that the vehicle can drive away from."""
     end: TripEnd | None = origin
+    trapped_states: set[int] = set()
     while end is not None:
-        roads = end.roads
-        mismatches_deg = _measure_heading_mismatches_deg(router, roads, heading_deg)
-        ranks_m = _rank_roads_m(router, roads, mismatches_deg, heading_deg is not None)
-        rows = ranks_m.argsort(kind="stable").tolist()
-        starts: list[Start] = []
-        # A road beyond the radius could beat a higher rank.
-        max_rank_m = end.radius_m if end.radius_m < SNAP_RADII_M[-1] else np.inf
-        for row in rows:
-            if ranks_m[row] > max_rank_m:
-                break
-            if router.search_graph.driving_components[roads.segment[row]] != component:
-                continue
-            on_road = _list_road_starts(router, roads, row, mismatches_deg[row])
-            on_road = _add_exits(router, on_road, router.get_enclave_limit(component))
-            if on_road and not starts:
-                chosen_row, max_rank_m = row, ranks_m[row] + RANK_TOLERANCE_M
-            starts += on_road
-        if starts:
-            reason = _find_move_reason(router, roads, rows[0], chosen_row)
-            return Departure(starts, _build_seeds(starts), roads.distance_m[chosen_row], reason)
+        if departure := _choose_within_radius(router, end, heading_deg, component, trapped_states):
+            return departure
         end = widen_end(router.search_graph, end)
     return None
+
+
+def _choose_within_radius(
+    router: Router,
+    end: TripEnd,
+    heading_deg: float | None,
+    component: int,
+    trapped_states: set[int],
+) -> Departure | None:
+    roads, enclave_limit = end.roads, router.get_enclave_limit(component)
+    mismatches_deg = _measure_heading_mismatches_deg(router, roads, heading_deg)
+    ranks_m = _rank_roads_m(router, roads, mismatches_deg, heading_deg is not None)
+    rows = ranks_m.argsort(kind="stable")
+    # A road beyond the radius could beat a higher rank.
+    max_rank_m = end.radius_m if end.radius_m < SNAP_RADII_M[-1] else np.inf
+    starts: list[Start] = []
+    for row in rows[router.search_graph.driving_components[roads.segment[rows]] == component]:
+        if ranks_m[row] > max_rank_m:
+            break
+        on_road = _list_road_starts(router, roads, row, mismatches_deg[row])
+        on_road = _add_exits(router, on_road, enclave_limit, trapped_states)
+        if on_road and not starts:
+            chosen_row, max_rank_m = row, ranks_m[row] + RANK_TOLERANCE_M
+        starts += on_road
+    if not starts:
+        return None
+    reason = _find_move_reason(router, roads, rows[0], chosen_row)
+    return Departure(starts, _build_seeds(starts), roads.distance_m[chosen_row], reason)
 
 
 def _measure_heading_mismatches_deg(
@@ -124,15 +135,18 @@ def _list_road_starts(
     return starts
 
 
-def _add_exits(router: Router, starts: list[Start], enclave_limit: int) -> list[Start]:
+def _add_exits(
+    router: Router, starts: list[Start], enclave_limit: int, trapped_states: set[int]
+) -> list[Start]:
     """Add the shortest ways out of an enclave. Return no start if the vehicle is trapped."""
+    starts = [start for start in starts if start.states[0] not in trapped_states]
     is_restricted = any(router.profile.flags[start.states[0]] & RESTRICTED for start in starts)
     onward_counts = (router.count_onward_states(start.states[0]) for start in starts)
     if not is_restricted and any(count >= enclave_limit for count in onward_counts):
         return starts
     exits = []
     for start in starts:
-        cost, states = find_exit(router, start.states[0], max(enclave_limit, 1))
+        cost, states = find_exit(router, start.states[0], max(enclave_limit, 1), trapped_states)
         if states:
             exits.append(Start(states, start.fraction, start.cost + costs.PENALTY_FACTOR * cost))
     if enclave_limit and not exits:

@@ -13,17 +13,20 @@ EXIT_FUNCTION = costs.RELAXED._replace(
 )
 
 
-def find_exit(router: Router, start: int, enclave_limit: int) -> tuple[float, list[int]]:
+def find_exit(
+    router: Router, start: int, enclave_limit: int, trapped_states: set[int]
+) -> tuple[float, list[int]]:
     """Return the cost and the states of the shortest way from start to the open network.
 
     The way begins with start, which its cost omits. It ends with the first state from which
     unrestricted roads reach enclave_limit states, and is empty if there is no such state.
+    A failed search adds its states to trapped_states, which later searches skip.
     """
     parents: dict[int, int] = {}
     queue = [(0.0, start, NO_STATE)]
     while queue:
         cost, state, parent = heappop(queue)
-        if state in parents:
+        if state in parents or state in trapped_states:
             continue
         parents[state] = parent
         if router.count_onward_states(state) >= enclave_limit:
@@ -33,6 +36,7 @@ def find_exit(router: Router, start: int, enclave_limit: int) -> tuple[float, li
             return cost, states[::-1]
         for step_cost, next_state in _list_steps(router, state):
             heappush(queue, (cost + step_cost, next_state, state))
+    trapped_states.update(parents)
     return np.inf, []
 
 
@@ -40,7 +44,7 @@ def _list_steps(router: Router, state: int) -> list[tuple[float, int]]:
     """Return the cost and the next state of each turn that EXIT_FUNCTION permits from state."""
     table = router.table
     flags, durations_s, discomforts_m, turn_kinds, _ = router.profile
-    forbidden_flags = costs.get_forbidden_flags(EXIT_FUNCTION, flags[state])
+    forbidden_flags = costs.get_forbidden_flags(EXIT_FUNCTION, int(flags[state]))
     steps = []
     for turn in range(table.offsets[FORWARD, state], table.offsets[FORWARD, state + 1]):
         after = int(table.neighbours[FORWARD, turn])
@@ -49,5 +53,5 @@ def _list_steps(router: Router, state: int) -> list[tuple[float, int]]:
             cost += costs.compute_state_cost(
                 EXIT_FUNCTION, flags[after], durations_s[after], discomforts_m[after]
             )
-            steps.append((cost, after))
+            steps.append((float(cost), after))
     return steps

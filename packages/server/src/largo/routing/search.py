@@ -69,12 +69,6 @@ def search_path(
     target_row = state_rows[BACKWARD, targets.states[0]]
     queue_sizes, queued_count = [0, 0], 0
 
-    # Numba inlines these functions.
-    def get_state_cost(state: int) -> float:
-        return compute_state_cost(
-            cost_function, flags[state], durations_s[state], discomforts_m[state]
-        )
-
     def enqueue_state(side: int, state: int) -> None:
         nonlocal queued_count
         potential = compute_potential_s(ticks, source_row, state_rows[side, state], target_row)
@@ -86,13 +80,8 @@ def search_path(
         queued_states[queued_count] = state
         queued_count += 1
 
-    # The cost of a label includes its own state, so the two directions meet on a turn.
     for side, seeds in enumerate((sources, targets)):
-        for index, state in enumerate(seeds.states):
-            share = 1 - seeds.fractions[index] if side == FORWARD else seeds.fractions[index]
-            cost = seeds.costs[index] + share * get_state_cost(state)
-            if cost < costs[side, state]:
-                costs[side, state], parents[side, state] = cost, ~index
+        _label_seeds(profile, cost_function, seeds, side, labels)
         for index, state in enumerate(seeds.states):
             if parents[side, state] == ~index:
                 enqueue_state(side, state)
@@ -127,7 +116,9 @@ def search_path(
                 cost += cost_function.transit_cost_s
             if cost + costs[1 - side, neighbour] < best_cost:
                 best_cost, meeting = cost + costs[1 - side, neighbour], (before, after)
-            cost += get_state_cost(neighbour)
+            cost += compute_state_cost(
+                cost_function, flags[neighbour], durations_s[neighbour], discomforts_m[neighbour]
+            )
             is_open = not is_settled[side, neighbour] and not flags[neighbour] & forbidden_flags
             if is_open and cost < costs[side, neighbour]:
                 costs[side, neighbour], parents[side, neighbour] = cost, state
@@ -137,6 +128,21 @@ def search_path(
         for side in (FORWARD, BACKWARD):
             costs[side, state], is_settled[side, state] = np.inf, False
     return best if meeting[FORWARD] == NO_STATE else _join_halves(parents, meeting, best_cost)
+
+
+@njit(nogil=True, cache=True)
+def _label_seeds(
+    profile: Profile, cost_function: CostFunction, seeds: Seeds, side: int, labels: Labels
+) -> None:
+    """The cost of a label includes its own state, so the two directions meet on a turn."""
+    flags, durations_s, discomforts_m, _, _ = profile
+    for index, state in enumerate(seeds.states):
+        share = 1 - seeds.fractions[index] if side == FORWARD else seeds.fractions[index]
+        cost = seeds.costs[index] + share * compute_state_cost(
+            cost_function, flags[state], durations_s[state], discomforts_m[state]
+        )
+        if cost < labels.costs[side, state]:
+            labels.costs[side, state], labels.parents[side, state] = cost, ~index
 
 
 @njit(nogil=True, cache=True)

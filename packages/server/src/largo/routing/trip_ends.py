@@ -36,11 +36,19 @@ def widen_end(search_graph: SearchGraph, end: TripEnd) -> TripEnd | None:
 def choose_component(
     search_graph: SearchGraph, origin: TripEnd, destination: TripEnd
 ) -> int | None:
-    """Return the driving component that is nearest to both ends, or None if they share none."""
+    """Return the driving component that is nearest to both ends, or None if they share none.
+
+    The origin never moves to a smaller component: there, the destination is what is isolated.
+    """
+    sizes = search_graph.component_state_counts
+    min_size = sizes[search_graph.driving_components[origin.roads.segment[0]]]
     while True:
         origin_gaps_m = _measure_component_gaps_m(search_graph, origin)
         destination_gaps_m = _measure_component_gaps_m(search_graph, destination)
-        if shared := origin_gaps_m.keys() & destination_gaps_m.keys():
+        shared = [
+            key for key in origin_gaps_m.keys() & destination_gaps_m if sizes[key] >= min_size
+        ]
+        if shared:
             return min(shared, key=lambda key: origin_gaps_m[key] + destination_gaps_m[key])
         wider_origin = widen_end(search_graph, origin)
         wider_destination = widen_end(search_graph, destination)

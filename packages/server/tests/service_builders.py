@@ -132,9 +132,13 @@ def build_coverage_file(name, west=14.2, south=37.3):
     return json.dumps({"type": "FeatureCollection", "features": [feature]}).encode()
 
 
+def build_score_body(geometry):
+    return {"routes": [{"id": "a", "geometry": geometry}], "vehicle": VEHICLE_BODY}
+
+
 def request_route_score(client):
     candidate = client.post("/routes", json=ROUTES_BODY).raise_for_status().json()["candidates"][0]
-    body = {"routes": [{"id": "a", "geometry": candidate["geometry"]}], "vehicle": VEHICLE_BODY}
+    body = build_score_body(candidate["geometry"])
     return client.post("/score", json=body).raise_for_status().json()["scores"][0]
 
 

@@ -9,15 +9,12 @@ from tests.service_builders import (
     SEGMENT_ID,
     VEHICLE_BODY,
     activate_town,
+    build_score_body,
     request_route_score,
     run_transaction,
 )
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-
-
-def build_score_body(geometry):
-    return {"routes": [{"id": "a", "geometry": geometry}], "vehicle": VEHICLE_BODY}
 
 
 def test_planned_route_is_scored(client):

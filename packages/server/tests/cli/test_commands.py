@@ -96,6 +96,12 @@ def test_missing_database_gives_one_line_that_names_the_setting(run_command, set
     assert "DATABASE_URL" in line
 
 
+def test_unmigrated_database_names_the_migration_command(run_command, settings):
+    database_url = replace_database_name(settings.database_url, "postgres")
+
+    assert "db:migrate" in run_command("scoring", "export", database_url=database_url).output
+
+
 def test_invalid_setting_gives_one_line_that_names_it(run_command):
     result = run_command("db", "migrate", database_url="localhost/largo")
 

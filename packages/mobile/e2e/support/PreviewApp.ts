@@ -12,6 +12,9 @@ import {
 import { vehiclesRecord } from '../../src/services/storage/vehiclesRecord';
 import type { Translate } from './translate';
 
+// Software WebGL compiles the map's shaders slowly on a busy machine.
+const MAP_TIMEOUT_MS = 60_000;
+
 interface LaunchOptions {
   /** A preset's id, or the fields of a custom van. Omit it for a first launch. */
   vehicle?: VehiclePreset['id'] | Partial<Vehicle>;
@@ -78,7 +81,9 @@ export class PreviewApp {
   }
 
   async waitForMap() {
-    await expect(this.page.locator('[data-drawing]')).toHaveCount(0);
+    await expect(this.page.locator('[data-drawing]')).toHaveCount(0, {
+      timeout: MAP_TIMEOUT_MS,
+    });
   }
 
   // localStorage needs a document of the preview's origin, without the app.

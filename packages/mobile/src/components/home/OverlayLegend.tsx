@@ -34,8 +34,8 @@ export function OverlayLegend({
         <View key={band} style={styles.entry}>
           <LineSample band={band} />
           <AppText variant="badge" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
-            {band === 'blocked'
-              ? t('legend.blocked')
+            {band === 'blocked' || band === 'unknown'
+              ? t(`legend.${band}`)
               : t(`common:band.${band}`)}
           </AppText>
         </View>

@@ -67,7 +67,7 @@ export const comparison = {
     unscored:
       '<b>We’re guessing.</b> Road data isn’t responding, so every road counts as unknown. Tap to try again.',
     marginal_road:
-      '<b>Barely fits.</b> There’s no easier way through, so go slowly and check the tightest spots.',
+      '<b>Barely fits.</b> Go slowly, and look at the tightest spots before you drive in.',
     leaves_closed_zone:
       '<b>You’re in a restricted zone.</b> The route takes the shortest way out.',
     blocked_road:

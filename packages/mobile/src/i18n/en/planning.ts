@@ -5,7 +5,7 @@ export const planning = {
   settings: 'Settings',
   recentre: 'Show my location',
   hint: 'Or touch and hold the map to drive there.',
-  legend: { label: 'Map legend', blocked: 'Won’t fit' },
+  legend: { label: 'Map legend', blocked: 'Won’t fit', unknown: 'No data' },
   overlay: {
     offline: 'You’re offline: no road scores',
     zoomedOut: 'Zoom in to see road scores',

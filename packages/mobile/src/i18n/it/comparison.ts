@@ -74,7 +74,7 @@ export const comparison: Translation<typeof english> = {
     unscored:
       '<b>È una stima.</b> I dati non rispondono e ogni strada conta come sconosciuta. Tocca per riprovare.',
     marginal_road:
-      '<b>Passi appena.</b> Non c’è una via più facile: vai piano e controlla i punti più stretti.',
+      '<b>Passi appena.</b> Vai piano e guarda i punti più stretti prima di entrarci.',
     leaves_closed_zone:
       '<b>Sei in una zona ad accesso limitato.</b> Il percorso ne esce per la via più breve.',
     blocked_road:

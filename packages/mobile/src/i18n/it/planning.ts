@@ -8,7 +8,11 @@ export const planning: Translation<typeof english> = {
   settings: 'Impostazioni',
   recentre: 'Mostra la mia posizione',
   hint: 'Oppure tieni premuto un punto della mappa.',
-  legend: { label: 'Legenda della mappa', blocked: 'Non passi' },
+  legend: {
+    label: 'Legenda della mappa',
+    blocked: 'Non passi',
+    unknown: 'N.d.',
+  },
   overlay: {
     offline: 'Sei offline: nessun punteggio',
     zoomedOut: 'Ingrandisci per vedere i punteggi',
@@ -32,7 +36,7 @@ export const planning: Translation<typeof english> = {
     searching: 'Ricerca in corso',
     offline: '<b>Sei offline.</b> Puoi scegliere solo le destinazioni recenti.',
     noMatches: 'Nessun risultato',
-    noMatchesText: 'Controlla come l’hai scritto o aggiungi il comune.',
+    noMatchesText: 'Controlla il nome o aggiungi il comune.',
     failedText: 'La ricerca al momento non risponde.',
     introTitle: 'Cerca un luogo',
     introText:

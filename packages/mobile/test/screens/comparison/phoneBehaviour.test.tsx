@@ -15,7 +15,7 @@ it("closes the explanation, not the comparison, on Android's back button", async
   await pressButton('Why this route? Comfort');
   const [, onBackPress] = addEventListener.mock.lastCall!;
 
-  act(() => void onBackPress());
+  act(() => void onBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expect(queryStartButtons()).toHaveLength(3);
 });

@@ -205,7 +205,7 @@ describe('no route', () => {
 
     expect(
       screen.getByText(
-        /Centro · Limited traffic zone \(ZTL\) · Mo-Fr 08:00-20:00/
+        /blocked at Centro. Limited traffic zone \(ZTL\) · Mo-Fr 08:00-20:00/
       )
     ).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ if __name__ == "__main__":
     except redis.RedisError:
         print(
             "Cannot reach Redis at REDIS_URL. Route planning works without it; "
-            "reports, the clearing of deleted data and operator uploads need it."
+            "the clearing of deleted data and operator uploads need it."
         )
     else:
         run_worker(pool="solo")

@@ -8,7 +8,7 @@ import numpy as np
 from largo.road_graph.graph import RoadGraph
 from largo.routing.path import RoutePath
 from largo.routing.steps.junctions import Maneuver, classify_junctions, collect_junction_arms
-from largo.routing.steps.roundabouts import find_roundabout_exit
+from largo.routing.steps.roundabouts import find_roundabout_exits
 
 TURNS = {Maneuver.TURN_LEFT, Maneuver.TURN_RIGHT, Maneuver.SHARP_LEFT, Maneuver.SHARP_RIGHT}
 # Two turns that reverse the direction within this distance cross a central reservation.
@@ -36,6 +36,7 @@ class ManeuverPoint:
 def find_maneuver_points(graph: RoadGraph, path: RoutePath) -> list[ManeuverPoint]:
     arms = collect_junction_arms(graph, path.edges)
     maneuvers = classify_junctions(arms)
+    roundabout_exits = find_roundabout_exits(arms)
     street_names = graph.segments.street_name[path.edges >> 1].tolist()
     distances_m = [0.0, *np.cumsum(path.lengths_m).tolist()]
 
@@ -51,7 +52,7 @@ def find_maneuver_points(graph: RoadGraph, path: RoutePath) -> list[ManeuverPoin
             previous_street_name=street_names[edge_index - 1],
         )
         if point.maneuver is Maneuver.ROUNDABOUT:
-            junction, point.exit_number = find_roundabout_exit(arms, junction) or (junction, None)
+            junction, point.exit_number = roundabout_exits.get(junction, (junction, None))
         point.street_name = _find_street_name(street_names, distances_m, junction + 1, end_index)
         merged_point = _merge_points(points[-1], point)
         if merged_point:

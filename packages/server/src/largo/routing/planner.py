@@ -18,8 +18,6 @@ from largo.routing.schemas import NoRouteReason, Origin, RoutesRequest, RoutesRe
 from largo.routing.search import Seeds
 from largo.routing.search_graph import SearchGraph
 from largo.routing.snapping import list_edge_points, select_points
-from largo.routing.steps.junctions import collect_junction_arms
-from largo.routing.steps.roundabouts import find_roundabout_exit
 from largo.routing.stops import list_destination_stops
 from largo.routing.trip_ends import TripEnd, choose_component, locate_end
 from largo.routing.turn_table import list_turn_edges
@@ -61,7 +59,6 @@ class RoutePlanner:
         self.plan_routes(RoutesRequest(origin=origin, destination=origin, vehicle=WARM_UP_VEHICLE))
         root = graph.spatial_index.find_nearby_points(graph.points[vertex], 1)
         build_walk_tree(self.search_graph, root, 0)
-        find_roundabout_exit(collect_junction_arms(graph, np.array([0, 1])), 0)
 
     def plan_routes(self, request: RoutesRequest) -> RoutesResponse:
         origin = locate_end(self.search_graph, request.origin.lng, request.origin.lat)

@@ -3,7 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Drive } from '../../domain/guidance/drive';
 import { getWalk } from '../../domain/guidance/itinerary';
@@ -17,6 +17,8 @@ import { Notice } from '../ui/Notice';
 import { TripSummaryCard } from './TripSummaryCard';
 
 const ICON_DISC_SIZE = 52;
+/** On a shorter screen, the trip's figures would cover the map of the walk. */
+const MIN_HEIGHT_FOR_WALK_AND_FIGURES = 720;
 
 interface ArrivalSummaryProps {
   drive: Drive;
@@ -31,6 +33,7 @@ export function ArrivalSummary({
 }: ArrivalSummaryProps): ReactElement {
   const { t } = useTranslation('guidance');
   const { formatDistance, formatDuration } = useFormatters();
+  const { height } = useWindowDimensions();
   const { label, town } = drive.itinerary.destination;
   const walk = getWalk(drive.itinerary);
   return (
@@ -61,7 +64,9 @@ export function ArrivalSummary({
           text={t('arrival.walkText', { destination: label })}
         />
       )}
-      <TripSummaryCard drive={drive} />
+      {(!walk || height >= MIN_HEIGHT_FOR_WALK_AND_FIGURES) && (
+        <TripSummaryCard drive={drive} />
+      )}
       <View style={styles.buttons}>
         <Button label={t('arrival.done')} onPress={onDone} />
         <Button

@@ -79,7 +79,11 @@ function formatManeuver(
   const maneuver = t(`maneuver.${maneuverType}`, {
     exitNumber: exitNumber ?? 0,
   });
-  return t('onStreet', { maneuver, streetName });
+  // A no-break space keeps "Via" on the same line as the name.
+  return t('onStreet', {
+    maneuver,
+    streetName: streetName.replace(' ', '\u00a0'),
+  });
 }
 
 function formatArrival(itinerary: Itinerary, t: Translate): string {

@@ -10,8 +10,6 @@ import {
   getPositionErrorM,
   getReliableHeadingDeg,
   isStationary,
-  isTooSlowForHeading,
-  SIGNAL_TIMEOUT_MS,
 } from './fixQuality';
 import {
   findPlausibleMatches,
@@ -45,6 +43,8 @@ export interface ProgressOptions {
   toleranceM: number;
   /** Stands in for the speed of a fix that has none. */
   plannedSpeedMps: number;
+  /** Whether to wait for another fix if this one fits several legs. */
+  canDefer: boolean;
 }
 
 interface Prediction {
@@ -61,13 +61,13 @@ export function startProgress(alongM: number, fix: LocationFix): Progress {
 /**
  * Matches `fix` to the part of the line that the vehicle can have reached.
  * It is `unmatched` if it is too far from that part or heads against it, and
- * `ambiguous` if a stationary fix after a loss of signal fits several legs.
+ * `ambiguous` if the choice between several legs is deferred.
  */
 export function advanceProgress(
   line: MeasuredLine,
   progress: Progress,
   fix: LocationFix,
-  { toleranceM, plannedSpeedMps }: ProgressOptions
+  { toleranceM, plannedSpeedMps, canDefer }: ProgressOptions
 ): Progress | 'unmatched' | 'ambiguous' {
   const speedMps = isStationary(fix) ? 0 : (fix.speedMps ?? plannedSpeedMps);
   const { range, ...prediction } = predictProgress(progress, fix, speedMps);
@@ -88,8 +88,7 @@ export function advanceProgress(
   if (matches.length === 0) {
     return 'unmatched';
   }
-  const isAfterGap = fix.timestampMs - progress.timestampMs > SIGNAL_TIMEOUT_MS;
-  if (matches.length > 1 && isAfterGap && isTooSlowForHeading(fix)) {
+  if (matches.length > 1 && canDefer) {
     return 'ambiguous';
   }
   const alongM = clamp(

@@ -7,6 +7,7 @@ import {
   isDeviationConfirmed,
   type Deviation,
 } from './deviation';
+import { isTooSlowForHeading, SIGNAL_TIMEOUT_MS } from './fixQuality';
 import type { GuidanceRoute } from './guidanceRoute';
 import { getPlannedSpeedMps } from './maneuvers';
 import { advanceProgress, startProgress, type Progress } from './progress';
@@ -14,6 +15,7 @@ import { ENTRY_DISTANCE_M, findRouteEntryM } from './routeEntry';
 
 /** How far the vehicle may move, as in a car park, before it must join. */
 const DEPARTURE_RADIUS_M = 100;
+const MAX_DEFERRAL_MS = 8_000;
 
 interface JoiningTracking {
   status: 'joining';
@@ -108,12 +110,13 @@ function updateOnRoute(
 ): Tracking {
   const { route, fix } = input;
   const { alongM } = tracking.progress;
+  const { ambiguousSinceMs = fix.timestampMs } = tracking;
   const progress = advanceProgress(route.line, tracking.progress, fix, {
     toleranceM: getToleranceM(route, alongM, fix),
     plannedSpeedMps: getPlannedSpeedMps(route, alongM),
+    canDefer: canDeferMatch(tracking.progress, ambiguousSinceMs, fix),
   });
   if (progress === 'ambiguous') {
-    const { ambiguousSinceMs = fix.timestampMs } = tracking;
     return { ...tracking, ambiguousSinceMs, deviation: null };
   }
   if (progress !== 'unmatched') {
@@ -126,6 +129,20 @@ function updateOnRoute(
   // A shortcut to a later part of the route needs no new route.
   const entered = enterRoute(input, alongM, ENTRY_DISTANCE_M);
   return entered && entered.progress.alongM > alongM ? entered : deviated;
+}
+
+/**
+ * After a loss of signal, one fix may not tell the legs of a switchback apart.
+ * A moving vehicle needs its prompts soon; a stationary one can wait.
+ */
+function canDeferMatch(
+  progress: Progress,
+  ambiguousSinceMs: number,
+  fix: LocationFix
+): boolean {
+  const isAfterGap = fix.timestampMs - progress.timestampMs > SIGNAL_TIMEOUT_MS;
+  const hasTimeLeft = fix.timestampMs - ambiguousSinceMs < MAX_DEFERRAL_MS;
+  return isAfterGap && (hasTimeLeft || isTooSlowForHeading(fix));
 }
 
 function recordDeviation(

@@ -14,7 +14,7 @@ const PITCH_DEG = 50;
 const MAX_ZOOM = 18.2;
 const MIN_ZOOM = 16;
 const ZOOM_PER_MPS = 0.08;
-const ARRIVAL_APPROACH_M = 200;
+const ARRIVAL_APPROACH_M = 120;
 
 export interface GuidanceCamera {
   camera: MapCamera;

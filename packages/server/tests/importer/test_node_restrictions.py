@@ -1,5 +1,6 @@
 import pytest
 
+from largo.road_graph.network import RoadClass
 from tests.builders import add_road, build_network
 from tests.importer.builders import build_street_with_node, get_restricted_segments
 from tests.scoring.builders import build_street
@@ -37,6 +38,15 @@ def test_barrier_on_a_major_road_junction_binds_the_side_road():
     network = build_network(document)
 
     assert network.segments.way_id[get_restricted_segments(network)].tolist() == [driveway_id]
+
+
+def test_signed_barrier_on_a_junction_binds_the_major_road_too():
+    document = build_street_with_node({"barrier": "arch", "maxheight": "2.8"}, highway="tertiary")
+    add_road(document, [(50, 0), (50, 80)])
+
+    network = build_network(document)
+
+    assert RoadClass.TERTIARY in network.segments.road_class[get_restricted_segments(network)]
 
 
 def test_node_without_a_rule_does_not_split_the_road():

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 import numpy as np
 
 from largo.importer.segment_graph import SegmentGraph
+from largo.importer.tags.limits import LIMIT_KINDS
 from largo.importer.tags.nodes import parse_node_rules
 from largo.road_graph.network import RestrictionRule, RoadClass
 
@@ -39,7 +40,8 @@ def _find_bound_edges(graph: SegmentGraph) -> list[int]:
     """Return the edges that start at a restricted node and carry its rules.
 
     All roads but the most important are bound, so every path through the node meets the rules.
-    A barrier on the junction of a major road with a minor one belongs to the minor road alone.
+    A barrier on the junction of a major road with a minor one belongs to the minor road alone,
+    unless it has a signed limit.
     """
     is_restricted = np.isin(graph.edge_start_node, list(graph.nodes.tags))
     edges_by_node = defaultdict(list)
@@ -49,7 +51,9 @@ def _find_bound_edges(graph: SegmentGraph) -> list[int]:
     for node, edges in edges_by_node.items():
         edges.sort(key=lambda edge: _get_road_class(graph, edge))
         major_count = sum(_get_road_class(graph, edge) <= RoadClass.TERTIARY for edge in edges)
-        is_side_barrier = "barrier" in graph.nodes.tags[node] and 2 <= major_count < len(edges)
+        tags = graph.nodes.tags[node]
+        is_unsigned_barrier = "barrier" in tags and tags.keys().isdisjoint(LIMIT_KINDS)
+        is_side_barrier = is_unsigned_barrier and 2 <= major_count < len(edges)
         bound_edges += edges[major_count if is_side_barrier else 1 :]
     return bound_edges
 

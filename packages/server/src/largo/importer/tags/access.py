@@ -44,7 +44,7 @@ _ONEWAY_CLOSED_DIRECTIONS: dict[str, set[Direction]] = {
 
 def parse_access(value: str) -> Access | None:
     """Parse an access value. The members of a list are alternatives."""
-    members = [_ACCESS_VALUES.get(member.strip()) for member in re.split("[;,]", value.lower())]
+    members = [_ACCESS_VALUES.get(member.strip()) for member in re.split("[;,|]", value.lower())]
     return min((member for member in members if member is not None), default=None)
 
 
@@ -52,7 +52,7 @@ def find_access_clauses(tags: Tags, direction: Direction) -> list[Clause]:
     """Return the most specific unconditional value, after the conditionals that override it."""
     clauses = []
     for mode in ACCESS_KEYS:
-        for key in (f"{mode}:{direction}", mode):
+        for key in (f"{mode}:{direction}", mode, f"access:{mode}"):
             clauses += parse_conditional(tags.get(f"{key}:conditional", ""))
             if tags.get(key, "unknown") != "unknown":
                 return clauses + parse_conditional(tags[key])
@@ -61,7 +61,7 @@ def find_access_clauses(tags: Tags, direction: Direction) -> list[Clause]:
 
 def parse_access_rules(tags: Tags, direction: Direction) -> list[RestrictionRule]:
     """Return the closures, and the limits that are written as "no @ (weight > 3.5)"."""
-    clauses = find_access_clauses(tags, direction)
+    clauses = find_access_clauses(tags, direction) + _find_lane_clauses(tags, direction)
     rules = [_build_rule(clause) for clause in clauses if parse_access(clause.value) != Access.OPEN]
     if Clause("yes", "destination") in clauses:
         return [replace(rule, exempts_destination=True) for rule in rules]
@@ -84,6 +84,13 @@ def find_oneway_closures(tags: Tags) -> set[Direction]:
 
 def is_roundabout(tags: Tags) -> bool:
     return tags.get("junction") in {"roundabout", "circular"}
+
+
+def _find_lane_clauses(tags: Tags, direction: Direction) -> list[Clause]:
+    """Return the most specific per-lane value, if it gives a readable value to every lane."""
+    keys = (f"{mode}:lanes{suffix}" for mode in ACCESS_KEYS for suffix in (f":{direction}", ""))
+    value = next((tags[key] for key in keys if key in tags), "")
+    return [] if None in map(parse_access, value.split("|")) else [Clause(value, "")]
 
 
 def _build_rule(clause: Clause) -> RestrictionRule:

@@ -1,7 +1,8 @@
 import pytest
 
 from dev.osm_document import OsmDocument
-from largo.importer.places import read_places
+from largo.importer.extract_reader import read_extract
+from largo.importer.places.assembly import build_places
 from largo.road_graph.network import PlaceKind
 from tests.builders import add_road, build_position
 
@@ -18,7 +19,7 @@ def document():
 @pytest.fixture
 def list_places(document, tmp_path):
     def read_document(kind=None):
-        places = read_places([document.write_file(tmp_path / "places.osm.pbf")])
+        places = build_places([read_extract(document.write_file(tmp_path / "places.osm.pbf"))])
         return [place for place in places if kind in (None, place.kind)]
 
     return read_document
@@ -42,6 +43,7 @@ def assert_position(place, point):
         ({"shop": "supermarket"}, [PlaceKind.AMENITY]),
         ({"amenity": "parking", "access": "private"}, []),
         ({"highway": "bus_stop"}, []),
+        ({"highway": "footway", "public_transport": "platform"}, []),
     ],
 )
 def test_tags_give_the_kind(document, list_places, tags, expected_kinds):
@@ -133,4 +135,6 @@ def test_ids_stay_unique_across_extracts(tmp_path):
         add_road(document, STREET, name=name)
         paths.append(document.write_file(tmp_path / f"{name}.osm"))
 
-    assert len({place.id for place in read_places(paths)}) == 2
+    places = build_places([read_extract(path) for path in paths])
+
+    assert len({place.id for place in places}) == 2

@@ -36,6 +36,13 @@ def test_road_along_the_outline_stays_open():
     assert get_rules(build_zone([(0, 49), (280, 49)])) == []
 
 
+def test_zone_drawn_closely_around_one_street_closes_it():
+    document = build_street(points=THROUGH_ROAD)
+    document.add_area([(100, -3), (200, -3), (200, 3), (100, 3)], ZONE_TAGS)
+
+    assert [rule.name for rule in get_rules(document)] == ["ZTL Centro"]
+
+
 def test_main_road_tunnel_below_the_zone_stays_open():
     assert get_rules(build_zone(highway="primary", tunnel="yes")) == []
 

@@ -1,6 +1,6 @@
-"""Collects the footprints, zones and car parks of an extract from ways and relations."""
+"""Collects the footprints, zones, city gates and car parks of an extract."""
 
-import math
+from dataclasses import replace
 
 import numpy as np
 import shapely
@@ -8,13 +8,14 @@ from shapely.geometry.base import BaseGeometry
 
 from largo.arrays import FloatArray
 from largo.importer.extract import Bounds, Extract, Zone
+from largo.importer.footprints import pack_footprints
 from largo.importer.osm_elements import OsmNode, OsmRelation, OsmWay
-from largo.importer.osm_source import OsmSource
 from largo.importer.tags.areas import (
+    is_city_gate,
     is_footprint,
     is_public_car_park,
     is_zone,
-    parse_car_park_rules,
+    parse_area_limits,
     parse_zone_rule,
 )
 from largo.importer.tags.syntax import Tags
@@ -25,13 +26,13 @@ _FOOTPRINT_BATCH_SIZE = 20_000
 
 
 class AreaReader:
-    """Appends to extract. Call complete_areas after the last element."""
+    """Appends to extract. Call flush_footprints after the last element."""
 
     def __init__(self, extract: Extract, bounds: Bounds) -> None:
         self._extract = extract
         self._bounds = bounds
         self._footprint_outlines: list[FloatArray] = []
-        self._relations: list[tuple[Tags, list[int]]] = []
+        self._relation_footprints: list[BaseGeometry] = []
 
     def add_node(self, node: OsmNode) -> None:
         if is_public_car_park(node.tags):
@@ -43,36 +44,24 @@ class AreaReader:
         if is_footprint(way.tags):
             self._footprint_outlines.append(way.nodes[:, 1:])
             if len(self._footprint_outlines) == _FOOTPRINT_BATCH_SIZE:
-                self._flush_footprints()
-        if is_zone(way.tags) or is_public_car_park(way.tags):
-            self._add_zone_or_car_park(way.tags, [read_line(way)])
+                self.flush_footprints()
+        if _has_rules(way.tags):
+            self._add_area_with_rules(way.tags, [read_line(way)])
 
-    def add_relation(self, relation: OsmRelation) -> None:
-        tags = relation.tags
-        is_area = tags.get("type") in {"multipolygon", "boundary"}
-        if is_area and (is_footprint(tags) or is_zone(tags) or is_public_car_park(tags)):
-            self._relations.append((tags, relation.find_member_ids("w")))
+    def add_relation(self, relation: OsmRelation, lines: list[shapely.LineString]) -> None:
+        if is_footprint(relation.tags):
+            self._relation_footprints.append(assemble_area(lines))
+        if _has_rules(relation.tags):
+            self._add_area_with_rules(relation.tags, lines)
 
-    def complete_areas(self, source: OsmSource) -> None:
-        self._flush_footprints()
-        member_ids = {way_id for _, way_ids in self._relations for way_id in way_ids}
-        lines_by_id = {way.id: read_line(way) for way in source.iterate_ways_by_id(member_ids)}
-        for tags, way_ids in self._relations:
-            lines = [lines_by_id[way_id] for way_id in way_ids if way_id in lines_by_id]
-            if is_footprint(tags):
-                self._extract.footprints.extend(shapely.get_parts(assemble_area(lines)))
-            self._add_zone_or_car_park(tags, lines)
+    def flush_footprints(self) -> None:
+        polygons = _build_complete_polygons(self._footprint_outlines)
+        self._extract.incomplete_way_count += len(self._footprint_outlines) - len(polygons)
+        polygons.extend(shapely.get_parts(self._relation_footprints))
+        self._extract.footprint_batches.append(pack_footprints(polygons))
+        self._footprint_outlines, self._relation_footprints = [], []
 
-    def _flush_footprints(self) -> None:
-        outlines, self._footprint_outlines = self._footprint_outlines, []
-        complete = [outline for outline in outlines if not math.isnan(outline.sum())]
-        self._extract.incomplete_way_count += len(outlines) - len(complete)
-        if complete:
-            indices = np.repeat(np.arange(len(complete)), [len(outline) for outline in complete])
-            rings = shapely.linearrings(np.concatenate(complete), indices=indices)
-            self._extract.footprints.extend(np.asarray(shapely.polygons(rings)))
-
-    def _add_zone_or_car_park(self, tags: Tags, lines: list[shapely.LineString]) -> None:
+    def _add_area_with_rules(self, tags: Tags, lines: list[shapely.LineString]) -> None:
         outline = shapely.line_merge(shapely.GeometryCollection(lines))
         if outline.is_empty:
             return
@@ -81,15 +70,22 @@ class AreaReader:
             chains = [chain.coords for chain in shapely.get_parts(outline)]
             rings = [shapely.LineString([*chain, chain[0]]) for chain in chains]
             self._extract.zones.append(Zone(assemble_area(rings), parse_zone_rule(tags)))
+        if is_city_gate(tags):
+            rules = [replace(rule, name=tags.get("name")) for rule in parse_area_limits(tags)]
+            self._extract.city_gates += [Zone(assemble_area(lines), rule) for rule in rules]
         if is_public_car_park(tags):
             centre = outline.centroid
             self._add_car_park(tags, centre.x, centre.y)
 
     def _add_car_park(self, tags: Tags, lng: float, lat: float) -> None:
         if self._bounds.contains_point(lng, lat):
-            rules = parse_car_park_rules(tags)
+            rules = parse_area_limits(tags)
             car_park = CarPark(tags.get("name"), round(lat, 6), round(lng, 6), rules)
             self._extract.car_parks.append(car_park)
+
+
+def is_area_of_interest(tags: Tags) -> bool:
+    return is_footprint(tags) or _has_rules(tags)
 
 
 def read_line(way: OsmWay) -> shapely.LineString:
@@ -100,3 +96,19 @@ def read_line(way: OsmWay) -> shapely.LineString:
 def assemble_area(lines: list[shapely.LineString]) -> BaseGeometry:
     """Return the area that lines enclose. A ring inside another is a hole, whatever its role."""
     return shapely.build_area(shapely.union_all(lines))
+
+
+def _has_rules(tags: Tags) -> bool:
+    return is_zone(tags) or is_city_gate(tags) or is_public_car_park(tags)
+
+
+def _build_complete_polygons(outlines: list[FloatArray]) -> list[BaseGeometry]:
+    """Return a polygon for each of outlines that has no missing node."""
+    if not outlines:
+        return []
+    corners = np.concatenate(outlines)
+    corner_outline = np.repeat(np.arange(len(outlines)), [len(outline) for outline in outlines])
+    is_complete = ~np.isin(corner_outline, corner_outline[np.isnan(corners[:, 0])])
+    indices = np.unique_inverse(corner_outline[is_complete]).inverse_indices
+    rings = shapely.linearrings(corners[is_complete], indices=indices)
+    return list(np.asarray(shapely.polygons(rings)))

@@ -6,10 +6,10 @@ from typing import NamedTuple
 
 from shapely.geometry.base import BaseGeometry
 
-from largo.arrays import IntArray
+from largo.arrays import FloatArray, IntArray
 from largo.importer.tags.syntax import Tags
 from largo.importer.tags.ways import WayProfile
-from largo.road_graph.network import CarPark, RestrictionRule
+from largo.road_graph.network import CarPark, PlaceKind, RestrictionRule
 
 
 class Bounds(NamedTuple):
@@ -48,8 +48,40 @@ class TurnRelation:
 
 
 class Zone(NamedTuple):
+    """An area whose rule binds the roads inside it."""
+
     area: BaseGeometry
     rule: RestrictionRule
+
+
+class FootprintBatch(NamedTuple):
+    """Polygons as flat arrays, which take a fraction of the memory of Shapely objects."""
+
+    # The corners of every ring in turn, with the interior of the polygon on their left.
+    corners: FloatArray
+    # Per ring.
+    corner_counts: IntArray
+    # Per polygon.
+    ring_counts: IntArray
+
+
+class Feature(NamedTuple):
+    """A place as one OSM element gives it. A street has one per way."""
+
+    id: str
+    kind: PlaceKind
+    names: tuple[str, ...]
+    lng: float
+    lat: float
+    address_city: str | None
+    # The value of the place tag.
+    settlement_type: str | None = None
+    is_surface_road: bool = False
+
+
+class Municipality(NamedTuple):
+    name: str
+    shape: BaseGeometry
 
 
 @dataclass
@@ -58,8 +90,11 @@ class Extract:
 
     data_date: date | None = None
     ways: list[Way] = field(default_factory=list)
-    footprints: list[BaseGeometry] = field(default_factory=list)
+    footprint_batches: list[FootprintBatch] = field(default_factory=list)
     zones: list[Zone] = field(default_factory=list)
+    city_gates: list[Zone] = field(default_factory=list)
     car_parks: list[CarPark] = field(default_factory=list)
     turn_relations: list[TurnRelation] = field(default_factory=list)
+    features: list[Feature] = field(default_factory=list)
+    municipalities: list[Municipality] = field(default_factory=list)
     incomplete_way_count: int = 0

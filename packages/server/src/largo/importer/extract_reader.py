@@ -8,12 +8,13 @@ import numpy as np
 from osmium import InvalidLocationError
 
 from largo.arrays import FloatArray
-from largo.importer.area_reader import AreaReader
+from largo.importer.area_reader import AreaReader, is_area_of_interest, read_line
 from largo.importer.errors import SourceError
 from largo.importer.extract import WORLD_BOUNDS, Bounds, Extract, TurnRelation, Way
 from largo.importer.osm_elements import OsmRelation, OsmWay
 from largo.importer.osm_file import read_header_date
 from largo.importer.osm_source import OsmSource
+from largo.importer.places.reader import PLACE_KEYS, PlaceReader, is_place_area
 from largo.importer.tags.nodes import NODE_RULE_KEYS, has_node_rules
 from largo.importer.tags.road_classes import HIGHWAY_CLASSES
 from largo.importer.tags.syntax import Tags
@@ -21,6 +22,8 @@ from largo.importer.tags.turns import parse_turn_value
 from largo.importer.tags.ways import parse_way_profile
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 
+_NODE_KEYS = (*NODE_RULE_KEYS, "amenity", *PLACE_KEYS)
+_WAY_KEYS = ("highway", "building", "amenity", "boundary", "historic", *PLACE_KEYS)
 _NODE_ROW_SCALE = np.array([1.0, MICRODEGREES_PER_DEGREE, MICRODEGREES_PER_DEGREE])
 
 
@@ -40,25 +43,45 @@ class _ExtractReader:
         self._bounds = bounds
         self._extract = Extract()
         self._area_reader = AreaReader(self._extract, bounds)
+        self._place_reader = PlaceReader(self._extract, bounds)
         self._node_tags: dict[int, Tags] = {}
 
     def read_elements(self) -> Extract:
-        for node in self._source.iterate_nodes([*NODE_RULE_KEYS, "amenity"]):
+        self._read_nodes()
+        self._read_ways()
+        self._read_relations()
+        self._area_reader.flush_footprints()
+        return self._extract
+
+    def _read_nodes(self) -> None:
+        for node in self._source.iterate_nodes(_NODE_KEYS):
             if has_node_rules(node.tags):
                 self._node_tags[node.id] = node.tags
             self._area_reader.add_node(node)
+            self._place_reader.add_node(node)
+
+    def _read_ways(self) -> None:
         last_edit = ""
-        for way in self._source.iterate_ways(["highway", "building", "amenity", "boundary"]):
-            if self._is_within_bounds(way):
-                self._read_road(way)
-                self._area_reader.add_way(way)
-                last_edit = max(last_edit, way.timestamp)
+        for way in filter(self._is_within_bounds, self._source.iterate_ways(_WAY_KEYS)):
+            self._read_road(way)
+            self._area_reader.add_way(way)
+            self._place_reader.add_way(way)
+            last_edit = max(last_edit, way.timestamp)
+        self._extract.data_date = datetime.fromisoformat(last_edit).date() if last_edit else None
+
+    def _read_relations(self) -> None:
+        areas = []
         for relation in self._source.iterate_relations():
             self._read_turn_relation(relation)
-            self._area_reader.add_relation(relation)
-        self._area_reader.complete_areas(self._source)
-        self._extract.data_date = datetime.fromisoformat(last_edit).date() if last_edit else None
-        return self._extract
+            is_area = relation.tags.get("type") in {"multipolygon", "boundary"}
+            if is_area and (is_area_of_interest(relation.tags) or is_place_area(relation.tags)):
+                areas.append((relation, relation.find_member_ids("w")))
+        members = self._source.iterate_ways_by_id({way_id for _, ids in areas for way_id in ids})
+        lines_by_id = {way.id: read_line(way) for way in members}
+        for relation, way_ids in areas:
+            lines = [lines_by_id[way_id] for way_id in way_ids if way_id in lines_by_id]
+            self._area_reader.add_relation(relation, lines)
+            self._place_reader.add_relation(relation, lines)
 
     def _is_within_bounds(self, way: OsmWay) -> bool:
         return self._bounds == WORLD_BOUNDS or any(

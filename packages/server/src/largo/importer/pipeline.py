@@ -14,7 +14,7 @@ from largo.importer.extract_reader import read_extract
 from largo.importer.footprints import FootprintIndex
 from largo.importer.gradient import estimate_gradients_percent
 from largo.importer.node_restrictions import split_at_restricted_nodes
-from largo.importer.places import read_places
+from largo.importer.places.assembly import build_places
 from largo.importer.progress import ProgressCallback, ignore_progress, report_stage
 from largo.importer.restrictions import build_restrictions
 from largo.importer.segment_table import build_segments
@@ -22,7 +22,8 @@ from largo.importer.segmentation import build_segment_graph, split_long_segments
 from largo.importer.strokes import Strokes
 from largo.importer.summary import ImportSummary, summarize_import
 from largo.importer.turn_restrictions import build_turn_restrictions
-from largo.importer.zones import project_zones, split_at_zones
+from largo.importer.walled_corners import split_at_walled_corners
+from largo.importer.zones import inset_zone, project_zone, split_at_zones
 from largo.road_graph.network import RoadNetwork
 
 
@@ -39,33 +40,35 @@ def import_network(
     bounds: Bounds | None = None,
 ) -> ImportResult:
     """Import what lies within bounds, by default everything. Raise SourceError for a bad file."""
-    bounds = bounds or WORLD_BOUNDS
     rasters = open_rasters(elevation_paths)
-    extracts = _read_extracts(extract_paths, bounds, on_progress)
+    extracts = _read_extracts(extract_paths, bounds or WORLD_BOUNDS, on_progress)
     with report_stage(on_progress, "Building segments"):
         graph = build_segment_graph([way for extract in extracts for way in extract.ways])
         zones = [zone for extract in extracts for zone in extract.zones]
-        zones = project_zones(zones, graph.projection)
-        graph = split_long_segments(split_at_restricted_nodes(split_at_zones(graph, zones)))
+        zones = [inset_zone(project_zone(zone, graph.projection)) for zone in zones]
+        batches = [batch for extract in extracts for batch in extract.footprint_batches]
+        footprints = FootprintIndex(batches, graph.projection)
+        graph = split_at_walled_corners(split_at_zones(graph, zones), footprints)
+        graph = split_long_segments(split_at_restricted_nodes(graph))
         strokes = Strokes(graph)
     with report_stage(on_progress, "Measuring clearance"):
-        polygons = [polygon for extract in extracts for polygon in extract.footprints]
-        footprints = FootprintIndex(polygons, graph.projection)
         clearances = measure_clearances(graph, footprints)
     with report_stage(on_progress, "Measuring bends and gradient"):
         gradient_percent = estimate_gradients_percent(graph, strokes, rasters)
         segments = build_segments(graph, strokes, clearances, gradient_percent)
-    with report_stage(on_progress, "Reading places"):
-        places = read_places(extract_paths)
+    with report_stage(on_progress, "Merging places"):
+        places = build_places(extracts)
     with report_stage(on_progress, "Resolving restrictions"):
         car_parks = [car_park for extract in extracts for car_park in extract.car_parks]
+        gates = [gate for extract in extracts for gate in extract.city_gates]
+        gates = [project_zone(gate, graph.projection) for gate in gates]
         network = RoadNetwork(
             segments=segments,
             vertices=graph.vertices.astype(np.int32),
             vertex_offsets=graph.offsets,
-            restrictions=build_restrictions(graph, zones, footprints),
+            restrictions=build_restrictions(graph, zones, gates, footprints),
             turn_restrictions=build_turn_restrictions(graph, extracts),
-            places=[place for place in places if bounds.contains_point(place.lng, place.lat)],
+            places=places,
             car_parks=list(dict.fromkeys(car_parks)),
         )
     has_elevation = bool(np.isfinite(gradient_percent).any())

@@ -1,5 +1,6 @@
 """Many polylines in one array, with vectorised measurement along them."""
 
+from functools import cached_property
 from typing import NamedTuple
 
 import numpy as np
@@ -78,7 +79,13 @@ class Polylines:
         indices, vertices = expand_ranges(self.offsets[lines], self.offsets[lines + 1])
         return np.asarray(shapely.linestrings(self.points[vertices], indices=indices))
 
-    def compute_boxes(self) -> tuple[FloatArray, FloatArray]:
-        """Return the south-west and the north-east corner of each line's bounding box."""
+    def find_in_box(self, west: float, south: float, east: float, north: float) -> IntArray:
+        """Return the lines whose bounding box intersects the box."""
+        minima, maxima = self.boxes
+        return np.flatnonzero(((minima <= (east, north)) & (maxima >= (west, south))).all(axis=1))
+
+    @cached_property
+    def boxes(self) -> tuple[FloatArray, FloatArray]:
+        """The south-west and the north-east corner of each line's bounding box."""
         starts = self.offsets[:-1]
         return np.minimum.reduceat(self.points, starts), np.maximum.reduceat(self.points, starts)

@@ -41,7 +41,7 @@ def _iterate_nearby_walls(
     lines: Polylines, selected: IntArray, footprints: FootprintIndex
 ) -> Iterator[tuple[int, FloatArray]]:
     """Yield each selected line that has footprints within reach, with all their walls."""
-    minima, maxima = lines.compute_boxes()
+    minima, maxima = lines.boxes
     for batch in split_into_batches(selected):
         boxes, nearby = footprints.find_in_boxes(
             minima[batch] - RAY_LENGTH_M, maxima[batch] + RAY_LENGTH_M
@@ -51,7 +51,7 @@ def _iterate_nearby_walls(
         pairs, rows = expand_ranges(wall_offsets[pair_footprint], wall_offsets[pair_footprint + 1])
         row_offsets = compute_offsets(boxes[pairs], len(batch))
         for box in np.unique(boxes).tolist():
-            yield batch[box], walls[rows[row_offsets[box] : row_offsets[box + 1]]]
+            yield batch[box], walls.take(rows[row_offsets[box] : row_offsets[box + 1]], axis=0)
 
 
 @njit(nogil=True, cache=True)

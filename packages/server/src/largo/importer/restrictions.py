@@ -15,14 +15,20 @@ from largo.road_graph.network import RestrictionRule, Restrictions
 
 
 def build_restrictions(
-    graph: SegmentGraph, zones: list[Zone], footprints: FootprintIndex
+    graph: SegmentGraph, zones: list[Zone], city_gates: list[Zone], footprints: FootprintIndex
 ) -> Restrictions:
     rule_indices: dict[RestrictionRule, int] = {}
+    segment_rules = chain(
+        iterate_zone_rules(graph, zones), iterate_passage_rules(graph, footprints, city_gates)
+    )
     edge_rules = chain(
         _iterate_way_rules(graph),
         iterate_node_rules(graph),
-        iterate_zone_rules(graph, zones),
-        iterate_passage_rules(graph, footprints),
+        (
+            (edge, rule)
+            for segment, rule in segment_rules
+            for edge in (2 * segment, 2 * segment + 1)
+        ),
     )
     rows = {(edge, rule_indices.setdefault(rule, len(rule_indices))) for edge, rule in edge_rules}
     edge, rule_index = np.array(sorted(rows), dtype=np.int32).reshape(-1, 2).T.copy()

@@ -42,7 +42,9 @@ def summarize_import(
         way_count=len(np.unique(segments.way_id)),
         segment_count=len(segments.way_id),
         drivable_length_km=round(float(segments.length_m[is_drivable].sum()) / 1000, 1),
-        footprint_count=sum(len(extract.footprints) for extract in extracts),
+        footprint_count=sum(
+            len(batch.ring_counts) for extract in extracts for batch in extract.footprint_batches
+        ),
         measured_segment_count=int(np.isfinite(segments.clearance_m).sum()),
         zone_count=sum(len(extract.zones) for extract in extracts),
         turn_restriction_count=len(network.turn_restrictions),

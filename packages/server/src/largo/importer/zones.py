@@ -7,22 +7,31 @@ import shapely
 
 from largo.arrays import IntArray
 from largo.importer.extract import Zone
-from largo.importer.footprints import project_geometries
 from largo.importer.segment_graph import SegmentGraph
 from largo.road_graph.network import RestrictionRule, RoadClass
-from largo.road_graph.projection import MetricProjection
+from largo.road_graph.projection import MICRODEGREES_PER_DEGREE, MetricProjection
 
 # An outline is often drawn along the open roads that surround the zone.
 ZONE_INSET_M = 5.0
+_CORRIDOR_INSET_M = 1.0
 _CUT_PRECISION_M = 2.0
 
 
-def project_zones(zones: list[Zone], projection: MetricProjection) -> list[Zone]:
-    """Return the zones in metres, inset by ZONE_INSET_M."""
-    areas = project_geometries([zone.area for zone in zones], projection)
-    inset_areas = shapely.buffer(areas, -ZONE_INSET_M)
-    shapely.prepare(inset_areas)
-    return [Zone(area, zone.rule) for area, zone in zip(inset_areas, zones, strict=True)]
+def project_zone(zone: Zone, projection: MetricProjection) -> Zone:
+    """Convert the area from degrees to metres."""
+    area = shapely.transform(
+        zone.area, lambda degrees: projection.project_vertices(degrees * MICRODEGREES_PER_DEGREE)
+    )
+    return Zone(area, zone.rule)
+
+
+def inset_zone(zone: Zone) -> Zone:
+    """Inset a projected zone by ZONE_INSET_M, but keep a corridor drawn around a single street."""
+    core = zone.area.buffer(-ZONE_INSET_M)
+    corridors = zone.area.buffer(-_CORRIDOR_INSET_M) - core.buffer(ZONE_INSET_M, join_style="mitre")
+    area = core | corridors
+    shapely.prepare(area)
+    return Zone(area, zone.rule)
 
 
 def split_at_zones(graph: SegmentGraph, zones: list[Zone]) -> SegmentGraph:
@@ -42,12 +51,11 @@ def split_at_zones(graph: SegmentGraph, zones: list[Zone]) -> SegmentGraph:
 def iterate_zone_rules(
     graph: SegmentGraph, zones: list[Zone]
 ) -> Iterator[tuple[int, RestrictionRule]]:
-    """Yield each edge inside a projected zone, with the zone's rule. Call split_at_zones first."""
+    """Yield each segment inside a projected zone, with its rule. Call split_at_zones first."""
     for zone, candidates in _find_candidate_segments(graph, zones):
         midpoints = graph.lines.compute_midpoints(candidates)
         for segment in candidates[shapely.contains_xy(zone.area, midpoints)].tolist():
-            yield 2 * segment, zone.rule
-            yield 2 * segment + 1, zone.rule
+            yield segment, zone.rule
 
 
 def _find_candidate_segments(
@@ -58,8 +66,6 @@ def _find_candidate_segments(
     is_bypass = (road_class == RoadClass.MOTORWAY) | (
         (road_class <= RoadClass.PRIMARY) & graph.get_column("is_tunnel", bool)
     )
-    minima, maxima = graph.lines.compute_boxes()
     for zone in zones:
-        west, south, east, north = zone.area.bounds
-        is_near = ((minima <= (east, north)) & (maxima >= (west, south))).all(axis=1)
-        yield zone, np.flatnonzero(is_near & graph.is_drivable & ~is_bypass)
+        nearby = graph.lines.find_in_box(*zone.area.bounds)
+        yield zone, nearby[graph.is_drivable[nearby] & ~is_bypass[nearby]]

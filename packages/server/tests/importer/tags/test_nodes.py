@@ -71,6 +71,8 @@ def test_untagged_gate_on_a_major_road_is_open():
         {"barrier": "bollard", "motor_vehicle": "yes", "maxwidth:physical": "2.4"},
         {"barrier": "sally_port"},
         {"historic": "city_gate"},
+        {"historic": "city_gate", "maxheight": "4", "width": "2.5"},
+        {"maxheight:legal": "2.8"},
         {"amenity": "parking_entrance", "parking": "underground"},
     ],
     ids=str,

@@ -3,14 +3,13 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from itertools import compress
-from pathlib import Path
 
 import numpy as np
 from scipy.cluster.hierarchy import fclusterdata
 
 from largo.arrays import FloatArray
+from largo.importer.extract import Extract, Feature
 from largo.importer.places.localities import find_districts, find_towns
-from largo.importer.places.reader import Feature, PlaceReader
 from largo.road_graph.network import Place, PlaceKind
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE, MetricProjection
 
@@ -19,15 +18,13 @@ MERGE_DISTANCES_M = {PlaceKind.STREET: 1500.0, PlaceKind.TOWN: 5000.0}
 DEFAULT_MERGE_DISTANCE_M = 150.0
 
 
-def read_places(extract_paths: Sequence[Path]) -> list[Place]:
-    reader = PlaceReader()
-    for path in extract_paths:
-        reader.read_file(path)
-    features = reader.features
+def build_places(extracts: Sequence[Extract]) -> list[Place]:
+    features = [feature for extract in extracts for feature in extract.features]
     if not features:
         return []
     points = _project_features(features)
-    towns = find_towns(features, points, reader.municipalities)
+    municipalities = [item for extract in extracts for item in extract.municipalities]
+    towns = find_towns(features, points, municipalities)
     districts = find_districts(features, points)
 
     namesakes = defaultdict(list)
@@ -78,8 +75,8 @@ def _build_place(place_id: str, feature: Feature, town: str | None, aliases: lis
         id=place_id,
         label=label,
         kind=feature.kind,
-        lat=feature.lat,
-        lng=feature.lng,
+        lat=round(feature.lat, 6),
+        lng=round(feature.lng, 6),
         town=None if feature.kind is PlaceKind.TOWN and town == label else town,
         aliases=tuple(alias for alias in dict.fromkeys(aliases) if alias not in (label, town)),
     )

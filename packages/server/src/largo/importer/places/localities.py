@@ -6,7 +6,7 @@ import numpy as np
 from scipy.spatial import KDTree
 
 from largo.arrays import FloatArray
-from largo.importer.places.reader import Feature, Municipality
+from largo.importer.extract import Feature, Municipality
 from largo.importer.places.tags import DISTRICT_RADII_M, TOWN_RADII_M
 from largo.road_graph.enclosing_shapes import NO_SHAPE, find_enclosing_shapes
 

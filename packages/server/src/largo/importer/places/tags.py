@@ -19,6 +19,7 @@ DISTRICT_RADII_M = {
 
 _NAME_KEYS = ("name", "name:it", "name:en", "alt_name", "official_name", "short_name", "loc_name")
 _MUNICIPALITY_LEVEL = "8"
+_SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d)\s+(?=\d)")
 _STREET_FURNITURE = "bench bicycle_parking bicycle_rental drinking_water post_box recycling atm"
 # Key, values and kind. The first row that matches decides, and no values means any value.
 _KIND_ROWS: list[tuple[str, str, PlaceKind | None]] = [
@@ -53,7 +54,8 @@ def classify_place(tags: Tags) -> PlaceKind | None:
     """Return the kind of a named element, or None if a driver would not go there."""
     road_class = HIGHWAY_CLASSES.get(tags.get("highway", ""))
     if road_class is not None:
-        return None if road_class is RoadClass.MOTORWAY else PlaceKind.STREET
+        is_platform = tags.get("public_transport") == "platform"
+        return None if is_platform or road_class is RoadClass.MOTORWAY else PlaceKind.STREET
     if is_public_car_park(tags):
         return PlaceKind.CAR_PARK
     for key, values, kind in _KIND_RULES:
@@ -62,17 +64,18 @@ def classify_place(tags: Tags) -> PlaceKind | None:
     return None
 
 
-def list_names(tags: Tags) -> list[str]:
+def list_names(tags: Tags) -> tuple[str, ...]:
     """Return the distinct names of an element, the main one first."""
     names = (name for key in _NAME_KEYS if key in tags for name in tags[key].split(";"))
-    return list(dict.fromkeys(" ".join(name.split()) for name in names if name.strip()))
+    return tuple(dict.fromkeys(" ".join(name.split()) for name in names if name.strip()))
 
 
 def format_address(tags: Tags) -> str | None:
     """Return the street and the house number. The number is all that follows the last space."""
+    if "addr:housenumber" not in tags:
+        return None
     street = " ".join((tags.get("addr:street") or tags.get("addr:place", "")).split())
-    house_number = re.sub(r"(?<=\d)\s+(?=\d)", ",", tags.get("addr:housenumber", ""))
-    house_number = "".join(house_number.split())
+    house_number = "".join(_SPACE_BETWEEN_NUMBERS.sub(",", tags["addr:housenumber"]).split())
     return f"{street} {house_number}" if street and house_number else None
 
 

@@ -1,4 +1,4 @@
-"""Buildings, limited traffic zones and car parks."""
+"""Buildings, city gates, limited traffic zones and car parks."""
 
 from largo.importer.tags.access import Access, find_access_clauses, parse_access
 from largo.importer.tags.limits import parse_limit_rules
@@ -19,6 +19,10 @@ def is_footprint(tags: Tags) -> bool:
     if "min_height" in tags and (parse_length_m(tags["min_height"]) or 0) > MAX_VEHICLE_HEIGHT_M:
         return False
     return tags.get("location") != "underground"
+
+
+def is_city_gate(tags: Tags) -> bool:
+    return "city_gate" in (tags.get("historic"), tags.get("building"))
 
 
 def is_zone(tags: Tags) -> bool:
@@ -47,5 +51,5 @@ def is_public_car_park(tags: Tags) -> bool:
     return all(parse_access(value) is Access.OPEN for value, _ in clauses)
 
 
-def parse_car_park_rules(tags: Tags) -> tuple[RestrictionRule, ...]:
+def parse_area_limits(tags: Tags) -> tuple[RestrictionRule, ...]:
     return tuple(parse_limit_rules(tags, "forward", is_major=False))

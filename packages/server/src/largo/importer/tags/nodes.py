@@ -9,21 +9,20 @@ from largo.importer.tags.access import (
     parse_access,
     parse_access_rules,
 )
+from largo.importer.tags.areas import is_city_gate
 from largo.importer.tags.limits import LIMIT_KINDS, parse_limit, parse_limit_rules
 from largo.importer.tags.syntax import Direction, Tags, is_set
 from largo.road_graph.network import RestrictionBasis, RestrictionKind, RestrictionRule
 
+_QUALIFIED_LIMIT_KEYS = ("maxheight:physical", "maxheight:legal", "maxwidth:physical")
 # A node with none of these keys has no rule.
 NODE_RULE_KEYS = {
     "barrier",
     "historic",
     "parking",
-    "motorhome",
-    "maxheight:physical",
-    "maxwidth:physical",
     *(
         f"{key}{suffix}"
-        for key in (*ACCESS_KEYS, *LIMIT_KINDS)
+        for key in (*ACCESS_KEYS, *LIMIT_KINDS, *_QUALIFIED_LIMIT_KEYS, "motorhome")
         for suffix in ("", ":forward", ":backward", ":conditional")
     ),
 }
@@ -60,8 +59,8 @@ def parse_node_rules(tags: Tags, direction: Direction, is_major: bool) -> list[R
     if is_set(tags, "barrier"):
         rules = [_attribute_to_barrier(rule) for rule in rules]
         rules += _get_default_closures(tags, direction, is_major)
-        if "width" in tags:
-            rules.append(parse_limit(RestrictionKind.WIDTH, RestrictionBasis.MAPPED, tags["width"]))
+    if "width" in tags and (is_set(tags, "barrier") or is_city_gate(tags)):
+        rules.append(parse_limit(RestrictionKind.WIDTH, RestrictionBasis.MAPPED, tags["width"]))
     return [replace(rule, name=tags.get("name")) for rule in rules]
 
 

@@ -1,5 +1,6 @@
 """The properties of a road that its tags determine."""
 
+import re
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -10,8 +11,13 @@ from largo.importer.tags.access import (
     is_roundabout,
     parse_access_rules,
 )
-from largo.importer.tags.limits import LIMIT_KINDS, parse_limit, parse_limit_rules
-from largo.importer.tags.quantities import parse_incline_percent, parse_lane_count, parse_speed_kmh
+from largo.importer.tags.limits import LIMIT_KINDS, has_height, parse_limit, parse_limit_rules
+from largo.importer.tags.quantities import (
+    parse_incline_percent,
+    parse_lane_count,
+    parse_length_m,
+    parse_speed_kmh,
+)
 from largo.importer.tags.road_classes import CLASS_DEFAULTS, HIGHWAY_CLASSES, ClassDefaults
 from largo.importer.tags.syntax import Direction, Tags, is_set
 from largo.road_graph.network import RestrictionBasis, RestrictionKind, RestrictionRule, RoadClass
@@ -34,7 +40,7 @@ _PROFILE_BASE_KEYS = {
 }
 _UNPAVED_SURFACES = {
     *("unpaved", "compacted", "fine_gravel", "gravel", "pebblestone", "rock", "woodchips"),
-    *("ground", "dirt", "earth", "soil", "clay", "grass", "mud", "sand"),
+    *("ground", "dirt", "earth", "soil", "clay", "grass", "mud", "sand", "bare_rock"),
 }
 _STONE_SURFACES = {"sett", "cobblestone", "unhewn_cobblestone"}
 
@@ -51,7 +57,8 @@ class WayProfile:
     is_roundabout: bool
     is_bridge: bool
     is_tunnel: bool
-    is_unsigned_minor_tunnel: bool
+    # A minor road whose own tags give no height.
+    may_assume_height: bool
     is_unpaved: bool
     is_parking_aisle: bool
     # A sidewalk, crossing or cycleway: for a walk, it mostly duplicates a road.
@@ -84,18 +91,21 @@ def _parse_profile_items(items: tuple[tuple[str, str], ...]) -> WayProfile:
     widths_m = [rule.value for rule in _parse_widths(tags) if rule.value is not None]
     lane_count = parse_lane_count(tags.get("lanes", ""))
     is_alley = tags.get("service") == "alley"
+    forward_rules = () if "forward" in closures else _parse_rules(tags, "forward", is_major)
+    backward_rules = () if "backward" in closures else _parse_rules(tags, "backward", is_major)
+    lacks_height = not has_height(tags, forward_rules + backward_rules)
     return WayProfile(
         road_class=road_class,
         allows_forward="forward" not in closures,
         allows_backward="backward" not in closures,
-        forward_rules=() if "forward" in closures else _parse_rules(tags, "forward", is_major),
-        backward_rules=() if "backward" in closures else _parse_rules(tags, "backward", is_major),
+        forward_rules=forward_rules,
+        backward_rules=backward_rules,
         speed_kmh=_estimate_speed_kmh(tags, defaults),
         is_link=_is_link(tags),
         is_roundabout=is_roundabout(tags),
         is_bridge=is_set(tags, "bridge"),
         is_tunnel=_is_below_ground(tags),
-        is_unsigned_minor_tunnel=is_road and not is_major and _is_unsigned_tunnel(tags),
+        may_assume_height=is_road and not is_major and lacks_height,
         is_unpaved=_is_unpaved(tags),
         is_parking_aisle=tags.get("service") == "parking_aisle",
         is_sidepath=not is_road and _is_sidepath(tags),
@@ -119,7 +129,7 @@ def _parse_rules(tags: Tags, direction: Direction, is_major: bool) -> tuple[Rest
 
 
 def _parse_widths(tags: Tags) -> list[RestrictionRule]:
-    keys = _WIDTH_KEYS if "width" in tags else (*_WIDTH_KEYS, "est_width")
+    keys = _WIDTH_KEYS if parse_length_m(tags.get("width", "")) else (*_WIDTH_KEYS, "est_width")
     values = [tags[key] for key in keys if key in tags]
     return [parse_limit(RestrictionKind.WIDTH, RestrictionBasis.MAPPED, value) for value in values]
 
@@ -159,17 +169,13 @@ def _is_sidepath(tags: Tags) -> bool:
 
 
 def _is_below_ground(tags: Tags) -> bool:
-    is_tunnel = tags.get("tunnel", "no") not in {"no", "building_passage"}
+    is_tunnel = tags.get("tunnel", "no") not in {"no", "building_passage", "passage"}
     return is_tunnel or tags.get("location") == "underground"
-
-
-def _is_unsigned_tunnel(tags: Tags) -> bool:
-    return _is_below_ground(tags) and tags.keys().isdisjoint({"maxheight", "maxheight:physical"})
 
 
 def _is_unpaved(tags: Tags) -> bool:
     if "surface" in tags:
-        return any(surface.strip() in _UNPAVED_SURFACES for surface in tags["surface"].split(";"))
+        return not _UNPAVED_SURFACES.isdisjoint(re.split("[;,/ ]", tags["surface"].lower()))
     if "tracktype" in tags:
         return tags["tracktype"] != "grade1"
     return tags["highway"] == "track"

@@ -34,7 +34,7 @@ export function ManeuverBanner({
       renderIcon={props => (
         <ManeuverIcon type={maneuver.maneuverType} {...props} />
       )}
-      title={formatDistance(distanceM)}
+      title={distanceM > 0 ? formatDistance(distanceM) : t('now')}
       text={formatManeuver(maneuver, drive.itinerary, t)}
       footer={getFooter(drive, t)}
     />

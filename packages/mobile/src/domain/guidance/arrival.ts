@@ -9,7 +9,7 @@ const STATIONARY_ARRIVAL_DISTANCE_M = 40;
 /** Leaving the route this near its end is turning in to park. */
 const PARKING_DISTANCE_M = 80;
 /** A stop this long beside the end, on an unknown leg, is on the last leg. */
-const AMBIGUOUS_STOP_MS = 30_000;
+const AMBIGUOUS_STOP_MS = 10_000;
 
 export function detectArrival(
   { line }: GuidanceRoute,

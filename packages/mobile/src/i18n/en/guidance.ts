@@ -20,6 +20,7 @@ export const guidance = {
   onStreet: '{{maneuver}} onto {{streetName}}',
   parkAt: 'Park at {{name}}',
   park: 'Park and walk',
+  now: 'Now',
   then: 'Then',
   status: {
     rerouting: 'Rerouting',

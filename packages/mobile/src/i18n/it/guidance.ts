@@ -23,6 +23,7 @@ export const guidance: Translation<typeof english> = {
   onStreet: '{{maneuver}} su {{streetName}}',
   parkAt: 'Parcheggia: {{name}}',
   park: 'Parcheggia e prosegui a piedi',
+  now: 'Ora',
   then: 'Poi',
   status: {
     rerouting: 'Ricalcolo',

@@ -72,7 +72,7 @@ it('arrives when the signal returns at a destination beside a lower leg', () => 
   const { state } = replayDrive(
     hairpin,
     driveAlong('0,0 0,150'),
-    delayTrace(30, standAt('8,200', 31))
+    delayTrace(30, standAt('8,200', 11))
   );
 
   expect(state.hasArrived).toBe(true);

@@ -3,6 +3,7 @@ import shapely
 
 from largo.geocoding.covered_towns import CoveredTown
 from largo.geocoding.place_index import PlaceIndex
+from largo.geocoding.query import list_readings
 from largo.geocoding.schemas import GeocodeRequest
 from largo.geocoding.search import search_places
 from largo.road_graph.network import Place, PlaceKind
@@ -40,6 +41,8 @@ INDEX = PlaceIndex(
         build_place("Via della Stazione", "Enna"),
         build_place("Via Giuseppe Garibaldi", "Enna"),
         build_place("Via Verga", "Enna"),
+        build_place("Palazzo Pollicarini", "Enna", PlaceKind.SIGHT),
+        build_place("Palazzo della Provincia di Enna", "Enna", PlaceKind.SIGHT),
         build_place("Castello di Lombardia", "Enna", PlaceKind.SIGHT, ("Lombard Fortress",)),
         build_place("Noto", "Noto", PlaceKind.TOWN),
         build_place("Via Roma", "Noto"),
@@ -54,6 +57,7 @@ INDEX = PlaceIndex(
         build_place("Strada Statale 115", "Noto"),
         build_place("Cattedrale di San Nicolò", "Noto", PlaceKind.SIGHT),
         build_place("Belvedere", "Noto", PlaceKind.HOTEL),
+        build_place("Falconara", "Noto", PlaceKind.STATION),
         build_place("Oasi", "Noto", PlaceKind.CAMPSITE),
         build_place("Stadio", "Noto", PlaceKind.CAR_PARK),
     ]
@@ -83,6 +87,7 @@ def list_results(query, index=INDEX, near="Enna"):
         ("Via Giovanni Verga", "Via Verga"),
         ("piazza italia enna", "Piazza Italia"),
         ("via della stazione enna", "Via della Stazione"),
+        ("palazzo della provincia di enna", "Palazzo della Provincia di Enna"),
         ("duomo di noto", "Cattedrale di San Nicolò"),
         ("noto cathedral", "Cattedrale di San Nicolò"),
         ("lombard fortress", "Castello di Lombardia"),
@@ -121,6 +126,7 @@ def test_surname_finds_the_street_in_the_named_town():
         "69 Via Roma, Enna",
         "Enna via Roma n. 69",
         "Via Roma, 69, 94100 Enna EN, Italia",
+        "Casa Rossi, Via Roma, 69, 94100 Enna EN",
     ],
 )
 def test_house_number_finds_the_address(query):
@@ -141,6 +147,13 @@ def test_compound_house_number_finds_the_address(query, expected_label):
     assert list_results(query)[0][0] == expected_label
 
 
+def test_address_ranks_above_its_street_under_a_short_name():
+    street = build_place("Corso Pietro Vannucci", "Enna", aliases=("Corso Vannucci",))
+    index = PlaceIndex([street, build_place("Corso Pietro Vannucci 19", "Enna", PlaceKind.ADDRESS)])
+
+    assert list_results("Corso Vannucci 19, Enna", index)[0][0] == "Corso Pietro Vannucci 19"
+
+
 def test_unmapped_house_number_gives_the_street_rather_than_a_similar_address():
     assert list_results("via roma 8 enna")[0] == ("Via Roma", "Enna")
 
@@ -150,14 +163,35 @@ def test_nearer_of_equal_streets_is_first(near, far):
     assert list_results("via roma", near=near) == [("Via Roma", near), ("Via Roma", far)]
 
 
-@pytest.mark.parametrize("query", ["noto", "Noto (SR)", "Noto, Sicily, Italy", "noto centro"])
+@pytest.mark.parametrize(
+    "query",
+    [
+        "noto",
+        "Noto (SR)",
+        "Noto, Siracusa",
+        "Noto, Sicily, Italy",
+        "noto centro",
+        "centro storico di Noto",
+        "Noto old town",
+        "Noto city centre",
+        "comune di Noto",
+    ],
+)
 def test_town_ranks_above_a_nearer_street_of_its_name(query):
     assert list_results(query)[0] == ("Noto", None)
 
 
 @pytest.mark.parametrize(
     ("query", "expected_label"),
-    [("hotel noto", "Belvedere"), ("campeggio noto", "Oasi"), ("car park in Noto", "Stadio")],
+    [
+        ("hotel noto", "Belvedere"),
+        ("campeggio noto", "Oasi"),
+        ("car park in Noto", "Stadio"),
+        ("area sosta camper noto", "Oasi"),
+        ("camper stop", "Oasi"),
+        ("Noto train station", "Falconara"),
+        ("stazione ferroviaria di Noto", "Falconara"),
+    ],
 )
 def test_kind_and_town_find_places_of_that_kind(query, expected_label):
     assert list_results(query)[0] == (expected_label, "Noto")
@@ -168,8 +202,31 @@ def test_street_is_found_under_every_village_of_its_municipality(village):
     assert list_results(f"Via dei Miti, {village}") == [("Via dei Miti", "Enna")]
 
 
-def test_street_of_another_town_is_not_offered():
-    assert list_results("Via Verga, Noto") == []
+@pytest.mark.parametrize(
+    "query",
+    [
+        "Via Roma, Noto, Siracusa",
+        "via roma noto provincia di siracusa",
+        "Via Roma, 7, 96017 Noto, Free municipal consortium of Syracuse, Italy",
+    ],
+)
+def test_province_after_the_town_is_ignored(query):
+    assert list_results(query) == [("Via Roma", "Noto")]
+
+
+def test_pasted_name_and_address_find_the_named_place():
+    assert list_results("Hotel Belvedere, Via Roma 4, 96017 Noto SR") == [("Belvedere", "Noto")]
+
+
+def test_short_words_beyond_the_limit_are_ignored():
+    [terms] = list_readings("a b c d e f g h roma")
+
+    assert {term.word for term in terms} == {"roma", *"abcde"}
+
+
+@pytest.mark.parametrize("query", ["Via Verga, Noto", "Via Verga, Noto, Enna", "Via Libertà, Enna"])
+def test_street_of_another_town_is_not_offered(query):
+    assert list_results(query) == []
 
 
 def test_street_appears_once_per_town():

@@ -19,7 +19,18 @@ FILLER_WORDS = _parse_words(
     dello dels di e ed el gli i il in l la le les lo near of sul sulla the vicino
     civico n no nr provincia snc"""
 )
-REGION_WORDS = _parse_words("italia italy sicilia sicily")
+REGION_WORDS = _parse_words(
+    """italia italy italie italien sicilia sicily sicile sizilien abruzzo basilicata calabria
+    campania lazio liguria lombardia marche molise piemonte puglia sardegna toscana umbria veneto"""
+)
+PROVINCES = _parse_words(
+    "agrigento caltanissetta catania enna messina palermo ragusa siracusa syracuse trapani"
+)
+# People add these to a kind or a town, as in "train station" and "centro storico". Maps rarely do.
+QUALIFIER_WORDS = _parse_words(
+    """area citta city comune ferroviaria fraz frazione fs historic loc old railway sosta stop
+    storico train treni"""
+)
 MONTHS = _parse_words(
     "gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre"
 )
@@ -40,10 +51,11 @@ KIND_WORDS = {
     PlaceKind.STATION: _parse_words("station stazione"),
     PlaceKind.RESTAURANT: _parse_words("restaurant restaurants ristorante ristoranti"),
     PlaceKind.CAR_PARK: _parse_words("parcheggio parcheggi parking"),
-    PlaceKind.TOWN: _parse_words("center centre centro"),
+    PlaceKind.TOWN: _parse_words("center centre centro downtown town"),
 }
 ALL_KIND_WORDS = frozenset[str]().union(*KIND_WORDS.values())
 GENERIC_WORDS = STREET_TYPES | ALL_KIND_WORDS
+_COMMON_WORDS = GENERIC_WORDS | SAINT_WORDS | QUALIFIER_WORDS
 
 # Regular expressions for contractions, which are not prefixes of the words that they stand for.
 CONTRACTIONS = {
@@ -68,6 +80,7 @@ _EQUIVALENTS = """
     sp provinciale
     duomo cattedrale cathedral catedral
     chiesa church
+    comune municipio
     castello castle
     museo museum
     teatro theatre theater
@@ -104,8 +117,7 @@ def get_word_weight(word: str) -> float:
         return FILLER_WEIGHT
     if word.isdigit():
         return NUMBER_WEIGHT
-    is_common = word in GENERIC_WORDS or word in SAINT_WORDS or len(word) == 1
-    return COMMON_WORD_WEIGHT if is_common else FULL_WEIGHT
+    return COMMON_WORD_WEIGHT if word in _COMMON_WORDS or len(word) == 1 else FULL_WEIGHT
 
 
 def _build_synonyms() -> dict[str, set[str]]:

@@ -15,9 +15,10 @@ from largo.schemas import Position
 # An entry's rank is its relevance, in [0, 1], plus these bonuses, less the distance penalty.
 NAME_COVERAGE_BONUS = 0.3
 KIND_BONUSES = {
+    # An address matches only if the query has its house number.
+    PlaceKind.ADDRESS: 0.2,
     PlaceKind.TOWN: 0.1,
     PlaceKind.STREET: 0.1,
-    PlaceKind.ADDRESS: 0.1,
     PlaceKind.SIGHT: 0.08,
     PlaceKind.STATION: 0.05,
     PlaceKind.CAMPSITE: 0.04,

@@ -6,10 +6,12 @@ from largo.arrays import FloatArray, IntArray
 from largo.geocoding.lexicon import KIND_WORDS
 from largo.geocoding.place_index import KIND_CODES, PlaceIndex
 from largo.geocoding.query import Term
+from largo.road_graph.network import PlaceKind
 
 # Another village of the municipality, or the coverage area, counts less than the place's own.
 SURROUNDINGS_FACTOR = 0.5
 KIND_QUALITY = 0.95
+PROVINCE_QUALITY = 0.9
 
 
 class TermMatch:
@@ -39,11 +41,14 @@ class TermMatch:
         return self._by_house_number[self._index.house_number_ids[entries]]
 
     def rate_entries(self, entries: IntArray) -> FloatArray:
-        """Return the best of the name, the locality, the kind and the house number."""
+        """Return the best of the name, locality, kind, house number and province."""
         qualities = self.rate_names(entries)
         np.maximum(qualities, self._by_locality[self._index.locality_ids[entries]], out=qualities)
         if self._by_kind.any():
             np.maximum(qualities, self.rate_kinds(entries), out=qualities)
         if self.term.house_number:
             np.maximum(qualities, self.rate_house_numbers(entries), out=qualities)
+        if self.term.is_province:
+            is_town = self._index.kind_codes[entries] == KIND_CODES[PlaceKind.TOWN]
+            np.maximum(qualities, PROVINCE_QUALITY, out=qualities, where=is_town)
         return qualities

@@ -15,4 +15,3 @@ def compile_scorer(graph: RoadGraph) -> None:
     match_exactly(graph, line, graph.is_edge_allowed)
     match_tolerantly(graph, line)
     merge_segments(graph, np.array([0]), may_retrace=True)
-    graph.spatial_index.find_segments_in_box(0, 0, 1, 1)

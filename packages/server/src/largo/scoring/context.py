@@ -11,6 +11,7 @@ from largo.road_graph.enclosing_shapes import NO_SHAPE, find_enclosing_shapes
 from largo.road_graph.graph import RoadGraph
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 from largo.scoring.coverage import Area, Coverage, build_areas
+from largo.scoring.covered_roads import CoveredRoads
 from largo.scoring.model import ScoringModel
 from largo.scoring.widths import TurningWidths, compute_turning_widths, compute_widths_m
 
@@ -27,6 +28,7 @@ class ScoringContext:
     model_version: str
     # An index of areas, or NO_AREA.
     area_index: IntArray
+    covered_roads: CoveredRoads
     is_known: BoolArray
     # The width that the score uses, which may be an estimate.
     width_m: FloatArray
@@ -54,6 +56,7 @@ def build_scoring_context(
         model=model,
         model_version=model_version,
         area_index=area_index,
+        covered_roads=CoveredRoads(graph.network, area_index != NO_AREA),
         is_known=(area_index != NO_AREA) & graph.segments.has_width_evidence,
         width_m=compute_widths_m(graph.segments),
         turning_widths=compute_turning_widths(graph.segments, model.corner_allowance_m),

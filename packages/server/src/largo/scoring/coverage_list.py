@@ -8,7 +8,7 @@ from largo.road_graph.enclosing_shapes import NO_SHAPE, find_enclosing_shapes
 from largo.road_graph.polyline import encode_polyline
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
 from largo.schemas import Position
-from largo.scoring.context import NO_AREA, ScoringContext, locate_segments
+from largo.scoring.context import ScoringContext, locate_segments
 from largo.scoring.schemas import CoverageArea
 
 # About 5 m. A municipal boundary can have many thousands of vertices.
@@ -31,10 +31,7 @@ def list_coverage_areas(context: ScoringContext) -> list[CoverageArea]:
 
 def list_covered_towns(context: ScoringContext) -> list[CoveredTown]:
     """Return the areas that have roads. A town's centre is the median position of its roads."""
-    segments = context.graph.segments
-    is_drivable = segments.allows_forward | segments.allows_backward
-    roads = np.flatnonzero(is_drivable & (context.area_index != NO_AREA))
-    lngs, lats = locate_segments(context.graph, roads)
+    lngs, lats = locate_segments(context.graph, context.covered_roads.segments)
     towns = []
     for area in context.areas:
         # Unlike area_index, this includes the roads that a smaller area holds too.

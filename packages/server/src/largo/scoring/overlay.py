@@ -8,9 +8,9 @@ import numpy as np
 from largo.arrays import BoolArray, IntArray
 from largo.road_graph.polyline import encode_polyline
 from largo.road_graph.projection import MICRODEGREES_PER_DEGREE
-from largo.scoring.context import NO_AREA, ScoringContext
+from largo.scoring.context import ScoringContext
 from largo.scoring.fit import compute_edge_fit
-from largo.scoring.schemas import Band, Bounds, OverlayRoad, RoadsRequest, RoadsResponse
+from largo.scoring.schemas import Band, OverlayRoad, RoadsRequest, RoadsResponse
 from largo.scoring.segment_score import find_tight_scores, score_segments
 from largo.scoring.strokes import build_stroke_vertices, merge_segments
 
@@ -33,7 +33,7 @@ class _BandStroke(NamedTuple):
 def build_overlay(context: ScoringContext, request: RoadsRequest) -> RoadsResponse:
     """Return at most MAX_POLYLINE_COUNT polylines, the most important first."""
     graph, bounds = context.graph, request.bounds
-    segments = _select_segments(context, bounds)
+    segments = context.covered_roads.select_segments(bounds, MAX_SEGMENT_COUNT)
     strokes = [
         _BandStroke(BAND_WEIGHTS[band] * stroke.length_m, band, stroke.edges)
         for band, in_band in _classify_segments(context, request, segments).items()
@@ -49,28 +49,6 @@ def build_overlay(context: ScoringContext, request: RoadsRequest) -> RoadsRespon
         for stroke, vertices in zip(strokes, lines, strict=True)
     ]
     return RoadsResponse(roads=roads, model_version=context.model_version)
-
-
-def _select_segments(context: ScoringContext, bounds: Bounds) -> IntArray:
-    """Return the covered roads in bounds. Over the cap, minor roads go first, from the rim in."""
-    graph = context.graph
-    corners = np.array(
-        [
-            graph.projection.project_position(lng, lat)
-            for lng in (bounds.west, bounds.east)
-            for lat in (bounds.south, bounds.north)
-        ]
-    )
-    in_box = graph.spatial_index.find_segments_in_box(*corners.min(axis=0), *corners.max(axis=0))
-    is_drivable = graph.segments.allows_forward[in_box] | graph.segments.allows_backward[in_box]
-    segments: IntArray = in_box[is_drivable & (context.area_index[in_box] != NO_AREA)]
-    if len(segments) <= MAX_SEGMENT_COUNT:
-        return segments
-    xs, ys = graph.points.take(graph.network.vertex_offsets[segments], axis=0).T
-    center_x, center_y = corners.mean(axis=0)
-    squared_distances = (xs - center_x) ** 2 + (ys - center_y) ** 2
-    ranks = graph.segments.road_class[segments] + squared_distances / (squared_distances.max() + 1)
-    return segments[np.argpartition(ranks, MAX_SEGMENT_COUNT)[:MAX_SEGMENT_COUNT]]
 
 
 def _classify_segments(

@@ -1,8 +1,7 @@
 """The scored segments of a matched route."""
 
 import math
-from itertools import compress
-from typing import TypeAlias
+from collections.abc import Sequence
 
 import numpy as np
 from pydantic import TypeAdapter
@@ -13,12 +12,15 @@ from largo.scoring.context import ScoringContext
 from largo.scoring.corners import build_corners, compute_corner_fit
 from largo.scoring.matching.route_match import NO_EDGE, RouteMatch
 from largo.scoring.model import ScoringModel
-from largo.scoring.schemas import Dimension, ScoredSegment
-from largo.scoring.segment_score import find_tight_scores, round_scores, score_segments
+from largo.scoring.schemas import Dimension, Reason, ScoredSegment
+from largo.scoring.segment_score import (
+    SegmentScores,
+    find_tight_scores,
+    round_scores,
+    score_segments,
+)
 from largo.scoring.widths import get_width_sources
 
-# Fields of a ScoredSegment, by name.
-_Fields: TypeAlias = dict[str, object]
 _SEGMENT_LIST = TypeAdapter(list[ScoredSegment])
 
 
@@ -31,24 +33,26 @@ def build_scored_segments(
 ) -> list[ScoredSegment]:
     """The keys of exceeded_dimensions are positions among the parts that have an edge."""
     is_matched = match.edges != NO_EDGE
-    edge_fields = _describe_edges(context, vehicle, preferences, match.edges[is_matched])
+    spans: dict[str, IntArray] = {
+        "from_idx": match.vertex_indices[:-1],
+        "to_idx": match.vertex_indices[1:],
+        "length_m": np.diff(np.rint(match.distances_m).astype(np.int64)),
+    }
+    columns = _describe_edges(context, vehicle, preferences, match.edges[is_matched])
+    columns |= {name: values[is_matched].tolist() for name, values in spans.items()}
+    parts = [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
     for position, dimension in exceeded_dimensions.items():
-        edge_fields[position]["legal_block"] = dimension
-    remaining_edge_fields = iter(edge_fields)
-
-    indices = match.vertex_indices.tolist()
-    lengths_m = np.diff(np.rint(match.distances_m).astype(np.int64)).tolist()
-    parts = []
-    for part, has_edge in enumerate(is_matched.tolist()):
-        fields = next(remaining_edge_fields) if has_edge else _describe_unmatched(context.model)
-        fields.update(from_idx=indices[part], to_idx=indices[part + 1], length_m=lengths_m[part])
-        parts.append(fields)
-    return _SEGMENT_LIST.validate_python(parts)
+        parts[position]["legal_block"] = dimension
+    for part in np.flatnonzero(~is_matched).tolist():
+        span = {name: int(values[part]) for name, values in spans.items()}
+        parts.insert(part, _describe_unmatched(context.model) | span)
+    return _SEGMENT_LIST.validate_python(parts, by_alias=False, by_name=True)
 
 
 def _describe_edges(
     context: ScoringContext, vehicle: VehicleDimensions, preferences: Preferences, edges: IntArray
-) -> list[_Fields]:
+) -> dict[str, Sequence[object]]:
+    """Return fields of ScoredSegment as columns."""
     graph, indices = context.graph, edges >> 1
     scored = score_segments(
         context,
@@ -61,13 +65,12 @@ def _describe_edges(
             "unknown": ~graph.is_edge_allowed[edges],
         },
     )
-    reason_flags = np.column_stack(list(scored.reasons.values())).tolist()
     gradients = graph.segments.gradient_percent[indices].tolist()
-    columns = {
+    return {
         "segment_id": graph.format_segment_ids(indices),
         "score": scored.scores.tolist(),
         "known": (~scored.reasons["unknown"]).tolist(),
-        "reasons": [list(compress(scored.reasons, flags)) for flags in reason_flags],
+        "reasons": _list_reasons(scored),
         "legal_block": [None] * len(edges),
         "street_name": graph.segments.street_name[indices].tolist(),
         "width_m": context.width_m[indices].astype(np.float64).round(2).tolist(),
@@ -76,10 +79,17 @@ def _describe_edges(
         "report_count": context.report_counts[indices].tolist(),
         "is_tight": find_tight_scores(scored.scores, context.model).tolist(),
     }
-    return [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
 
 
-def _describe_unmatched(model: ScoringModel) -> _Fields:
+def _list_reasons(scored: SegmentScores) -> list[list[Reason]]:
+    reason_lists: list[list[Reason]] = [[] for _ in range(len(scored.scores))]
+    for reason, applies in scored.reasons.items():
+        for position in np.flatnonzero(applies).tolist():
+            reason_lists[position].append(reason)
+    return reason_lists
+
+
+def _describe_unmatched(model: ScoringModel) -> dict[str, object]:
     score = round_scores(np.array(model.unknown_score))
     return {
         "segment_id": "",

@@ -30,7 +30,7 @@ FEWEST_OBSTACLES = CostFunction(
     penalised_flags=OBSTACLES,
     end_only_flags=0,
     transit_cost_s=0.0,
-    turn_costs=costs.RELAXED.turn_costs._replace(impossible=TurnCosts().u_turn),
+    turn_costs=costs.RELAXED.turn_costs._replace(impossible=100 * costs.PENALTY_S),
 )
 MAX_AVOIDED_COUNT = 8
 

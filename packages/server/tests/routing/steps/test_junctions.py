@@ -115,3 +115,46 @@ def test_staggered_crossroads_is_one_instruction(document):
     instructions = list_instructions(document, [SOUTH, CENTER, (6, 0), (6, 150)])
 
     assert instructions == ["Continue straight onto Via Noto"]
+
+
+def test_main_road_that_changes_name_is_announced_when_side_road_is_straighter(document):
+    add_road(document, [SOUTH, CENTER], highway="primary", name="Via Roma")
+    add_road(document, [CENTER, (100, 110)], highway="primary", name="Via Etna")
+    add_road(document, [CENTER, (-60, 140)], highway="secondary", name="Via Noto")
+
+    assert list_instructions(document, [SOUTH, CENTER, (100, 110)]) == ["Keep right onto Via Etna"]
+
+
+def test_slip_road_is_not_said_to_stay_on_the_road_that_it_leaves(document):
+    add_road(document, [SOUTH, CENTER, NORTH], highway="trunk", name="SS626")
+    add_road(document, [CENTER, (30, 150)], highway="trunk_link", name="SS626")
+
+    instructions = list_instructions(document, [SOUTH, CENTER, (30, 150)])
+
+    assert instructions == ["Take the slip road on the right"]
+
+
+def test_motorway_that_divides_into_two_links_is_a_fork(document):
+    add_road(document, [SOUTH, CENTER], highway="motorway")
+    add_road(document, [CENTER, (-15, 150)], highway="motorway_link")
+    add_road(document, [CENTER, (15, 150)], highway="motorway_link")
+
+    assert list_instructions(document, [SOUTH, CENTER, (-15, 150)]) == ["Keep left"]
+
+
+def test_road_that_continues_straight_as_a_link_has_no_instruction(document):
+    add_road(document, [SOUTH, CENTER], highway="tertiary")
+    add_road(document, [CENTER, NORTH], highway="trunk_link")
+    add_road(document, [CENTER, WEST])
+
+    assert list_instructions(document, [SOUTH, CENTER, NORTH]) == []
+
+
+def test_adjacent_forks_to_one_side_are_one_instruction(document):
+    add_road(document, [SOUTH, CENTER, (0, 15), NORTH], name="Via Roma")
+    add_road(document, [CENTER, (-60, 150)], name="Via Roma")
+    add_road(document, [(0, 15), (-30, 150)], name="Via Roma")
+
+    instructions = list_instructions(document, [SOUTH, CENTER, (0, 15), NORTH])
+
+    assert instructions == ["Keep right to stay on Via Roma"]

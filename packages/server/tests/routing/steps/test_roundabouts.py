@@ -59,3 +59,15 @@ def test_exit_is_worded_in_italian(document):
     instructions = list_instructions(document, SOUTH_TO_NORTH, "it")
 
     assert instructions == ["Alla rotonda prendi la prima uscita su Via Etna"]
+
+
+def test_fork_at_the_entry_does_not_delay_the_exit_number():
+    document = OsmDocument()
+    add_road(document, RING, junction="roundabout")
+    add_road(document, [(0, -150), (0, -40), (0, -20)], name="Via Roma")
+    add_road(document, [(0, -40), (6, -26), (150, -26)], name="Via Roma")
+    add_road(document, [(0, 20), (0, 150)], name="Via Etna")
+
+    instructions = list_instructions(document, [(0, -150), (0, -40), *SOUTH_TO_NORTH[1:]])
+
+    assert instructions == ["At the roundabout, take the first exit onto Via Etna"]

@@ -109,9 +109,12 @@ def format_instruction(point: ManeuverPoint, phrases: Phrases) -> str:
     action = _format_action(point, phrases)
     if point.street_name is None or point.maneuver is Maneuver.U_TURN:
         return action
-    if point.street_name == point.previous_street_name and point.maneuver is not Maneuver.MERGE:
-        return action + phrases.stay_on_street + point.street_name
-    return action + phrases.onto_street + point.street_name
+    if point.street_name != point.previous_street_name or point.maneuver is Maneuver.MERGE:
+        return action + phrases.onto_street + point.street_name
+    # A slip road often has the name of the road that it leaves.
+    if point.maneuver in (Maneuver.RAMP_LEFT, Maneuver.RAMP_RIGHT):
+        return action
+    return action + phrases.stay_on_street + point.street_name
 
 
 def combine_instructions(first: str, second: str, phrases: Phrases) -> str:

@@ -115,9 +115,9 @@ def _classify_junction(arms: JunctionArms, junction: int) -> Maneuver:
     is_expressway = min(arms.road_class[entry_arm], arms.road_class[exit_arm]) <= RoadClass.TRUNK
     changes_link = arms.is_link[entry_arm] != arms.is_link[exit_arm]
     if is_expressway and changes_link and abs(angle_deg) < MAX_RAMP_DEG:
-        if arms.is_link[exit_arm] and alternative_arm != NO_ARM:
-            is_right = angle_deg > arms.angle_deg[alternative_arm]
-            return Maneuver.RAMP_RIGHT if is_right else Maneuver.RAMP_LEFT
+        is_fork = alternative_arm != NO_ARM and abs(arms.angle_deg[alternative_arm]) < MAX_RAMP_DEG
+        if arms.is_link[exit_arm] and is_fork:
+            return _classify_ramp(arms, exit_arm, alternative_arm)
         if arms.is_link[entry_arm] and arms.road_class[exit_arm] <= RoadClass.TRUNK:
             return Maneuver.MERGE
 
@@ -156,7 +156,7 @@ def _is_obvious_exit(
         return True
     margin_deg = abs(arms.angle_deg[alternative_arm]) - turn_deg
     if _is_more_important(arms, exit_arm, alternative_arm):
-        return bool(margin_deg > -OBVIOUS_EXIT_MARGIN_DEG)
+        return bool(margin_deg > (-OBVIOUS_EXIT_MARGIN_DEG if stays_on_street else 0))
     if stays_on_street and arms.street_id[alternative_arm] != arms.street_id[exit_arm]:
         return bool(margin_deg > OBVIOUS_EXIT_MARGIN_DEG / 2)
     return bool(margin_deg > OBVIOUS_EXIT_MARGIN_DEG)
@@ -168,6 +168,15 @@ def _is_more_important(arms: JunctionArms, arm: int, other_arm: int) -> bool:
         return not arms.is_link[arm]
     is_major = arms.road_class[arm] <= RoadClass.TERTIARY
     return bool(is_major and arms.road_class[arm] < arms.road_class[other_arm])
+
+
+@njit(cache=True, nogil=True)
+def _classify_ramp(arms: JunctionArms, exit_arm: int, alternative_arm: int) -> Maneuver:
+    is_right = arms.angle_deg[exit_arm] > arms.angle_deg[alternative_arm]
+    # Where a road divides into two links, neither looks like a slip road.
+    if arms.is_link[alternative_arm]:
+        return Maneuver.KEEP_RIGHT if is_right else Maneuver.KEEP_LEFT
+    return Maneuver.RAMP_RIGHT if is_right else Maneuver.RAMP_LEFT
 
 
 @njit(cache=True, nogil=True)

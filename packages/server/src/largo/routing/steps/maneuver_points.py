@@ -11,6 +11,11 @@ from largo.routing.steps.junctions import Maneuver, classify_junctions, collect_
 from largo.routing.steps.roundabouts import find_roundabout_exits
 
 TURNS = {Maneuver.TURN_LEFT, Maneuver.TURN_RIGHT, Maneuver.SHARP_LEFT, Maneuver.SHARP_RIGHT}
+LEFT_FORKS = {Maneuver.KEEP_LEFT, Maneuver.SLIGHT_LEFT}
+RIGHT_FORKS = {Maneuver.KEEP_RIGHT, Maneuver.SLIGHT_RIGHT}
+FORKS = LEFT_FORKS | RIGHT_FORKS
+# A fork this close to a roundabout, or to another fork, is a lane of the same junction.
+MAX_LANE_LENGTH_M = 25
 # Two turns that reverse the direction within this distance cross a central reservation.
 MAX_U_TURN_LENGTH_M = 25
 MIN_U_TURN_DEG = 155
@@ -75,8 +80,23 @@ def _find_street_name(
 
 def _merge_points(first: ManeuverPoint, second: ManeuverPoint) -> ManeuverPoint | None:
     """Return the single maneuver that a driver sees in two adjacent ones, if there is one."""
-    if first.maneuver not in TURNS or second.maneuver not in TURNS:
-        return None
+    if first.maneuver in FORKS and second.along_m - first.along_m <= MAX_LANE_LENGTH_M:
+        return _merge_fork(first, second)
+    if first.maneuver in TURNS and second.maneuver in TURNS:
+        return _merge_turns(first, second)
+    return None
+
+
+def _merge_fork(fork: ManeuverPoint, next_point: ManeuverPoint) -> ManeuverPoint | None:
+    if next_point.maneuver is Maneuver.ROUNDABOUT:
+        return replace(next_point, previous_street_name=fork.previous_street_name)
+    maneuvers = {fork.maneuver, next_point.maneuver}
+    if maneuvers <= LEFT_FORKS or maneuvers <= RIGHT_FORKS:
+        return replace(fork, street_name=next_point.street_name)
+    return None
+
+
+def _merge_turns(first: ManeuverPoint, second: ManeuverPoint) -> ManeuverPoint | None:
     length_m = second.along_m - first.along_m
     total_turn_deg = abs(first.angle_deg + second.angle_deg)
     # Between two different streets, the shape of a U-turn goes round a narrow block.

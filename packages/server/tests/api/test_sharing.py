@@ -1,9 +1,11 @@
 from uuid import uuid4
 
 import pytest
+import redis
 
 from dev.processes import wait_until
 from largo.db.models import Report, Trip
+from largo.sharing.installs import hash_install_id
 from tests.service_builders import (
     build_report_body,
     build_trip_body,
@@ -75,3 +77,23 @@ def test_record_of_a_deleted_install_is_refused(client, engine, path, build_body
 
     assert client.post(path, json=body).status_code == 410
     assert count_rows(engine, model) == 0
+
+
+def test_reports_of_a_deleted_install_stop_counting_without_a_worker(client):
+    body = build_report_body()
+    client.post("/reports", json=body)
+    wait_for_report_count(client, 1)
+
+    client.delete(f"/installs/{body['installId']}")
+
+    assert wait_until(lambda: request_route_score(client)["score"] == 100)
+
+
+def test_late_report_of_a_deleted_install_leaves_no_rate_counter(client, settings):
+    install_id = uuid4()
+    client.delete(f"/installs/{install_id}")
+
+    client.post("/reports", json=build_report_body(installId=str(install_id)))
+
+    with redis.Redis.from_url(settings.redis_url) as redis_client:
+        assert redis_client.keys(f"*{hash_install_id(install_id).hex()}*") == []

@@ -33,13 +33,13 @@ def test_repeated_report_keeps_the_revision(engine):
     assert run_transaction(engine, get_report_revision) == revision
 
 
-def test_one_install_counts_once_per_segment(engine):
+def test_each_report_of_an_install_counts(engine):
     install_id = uuid4()
 
     for _ in range(4):
         run_transaction(engine, store_report, build_report(installId=install_id))
 
-    assert run_transaction(engine, count_reports) == {SEGMENT_ID: 1}
+    assert run_transaction(engine, count_reports) == {SEGMENT_ID: 4}
 
 
 def test_two_installs_may_use_the_same_report_id(engine):

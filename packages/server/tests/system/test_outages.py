@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from dev.processes import build_largo_process, wait_until
+from dev.processes import START_TIMEOUT_S, build_largo_process, wait_until
 from largo.db.engine import begin_session
 from largo.db.models import Report, SegmentRow, Trip
 from largo.updates.releases import lock_active_release
@@ -60,7 +60,7 @@ def test_work_accepted_during_an_outage_is_done_afterwards(
         client.delete(f"/installs/{install_id}").raise_for_status()
         upload_response = upload_file(client, "/admin/scoring", b"{}")
 
-    wait_for_report_count(client, 0)
+    wait_until(lambda: count_rows(deployment.engine, Report) == 0)
     assert count_rows(deployment.engine, Trip) == 0
     assert wait_for_job(client, upload_response)["state"] == "succeeded"
 
@@ -93,7 +93,7 @@ def test_api_and_worker_recover_from_a_postgres_crash(deployment, client, instal
     client.delete(f"/installs/{install_id}").raise_for_status()
 
     wait_for_report_count(client, 1)
-    assert count_rows(deployment.engine, Report) == 1
+    assert wait_until(lambda: count_rows(deployment.engine, Report) == 1)
 
 
 def test_killed_import_changes_nothing_and_the_next_import_works(deployment, client, tmp_path):
@@ -106,7 +106,7 @@ def test_killed_import_changes_nothing_and_the_next_import_works(deployment, cli
         release = lock_active_release(session)
         segment_count = count_rows(deployment.engine, SegmentRow)
         with importer:
-            wait_until(lambda: has_uncommitted_places(session))
+            wait_until(lambda: has_uncommitted_places(session), START_TIMEOUT_S)
         assert count_rows(deployment.engine, SegmentRow) == segment_count
 
     job = wait_for_job(

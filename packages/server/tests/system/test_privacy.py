@@ -5,14 +5,14 @@ from sqlalchemy import select
 from websockets.sync.client import connect
 
 from dev.processes import wait_until
-from largo.db.models import Base
+from largo.db.models import Base, Report
 from largo.sharing.installs import hash_install_id
 from tests.service_builders import (
     ROADS_BODY,
     ROUTES_BODY,
     build_report_body,
+    count_rows,
     request_route_score,
-    wait_for_report_count,
 )
 
 
@@ -28,7 +28,7 @@ def list_tables_holding(engine, value):
 def test_deletion_leaves_only_the_tombstone_in_the_database(deployment, client, install_id):
     client.delete(f"/installs/{install_id}").raise_for_status()
 
-    wait_for_report_count(client, 0)
+    wait_until(lambda: count_rows(deployment.engine, Report) == 0)
     install_hash = hash_install_id(UUID(install_id))
     assert list_tables_holding(deployment.engine, install_hash) == ["tombstones"]
 
@@ -65,7 +65,7 @@ def test_logs_hold_no_position_search_text_address_or_install_id(deployment, cli
         socket.recv()
     client.delete(f"/installs/{install_id}")
     client.post("/reports", json=build_report_body(installId=install_id))
-    wait_for_report_count(client, 0)
+    wait_until(lambda: count_rows(deployment.engine, Report) == 0)
 
     log_text = deployment.api.log_path.read_text() + deployment.worker.log_path.read_text()
 

@@ -76,7 +76,7 @@ class RecordLimiter:
             self._count_hit(self._install_limit, hash_install_id(install_id).hex())
             self._count_hit(self._address_limit, address_bucket)
 
-    def forget_install(self, install_id: UUID) -> None:
+    def clear_install_counter(self, install_id: UUID) -> None:
         """If Redis is down, the counter expires within the hour."""
         with suppress(RedisError):
             self._limiter.clear(self._install_limit, hash_install_id(install_id).hex())

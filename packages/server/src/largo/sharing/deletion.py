@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,19 +16,18 @@ TOMBSTONE_LIFETIME = timedelta(days=30)
 
 
 def request_deletion(session: Session, install_id: UUID) -> None:
+    """The install's reports stop counting at once, whether or not a worker is running."""
     install_hash = lock_install(session, install_id)
     session.execute(insert(Tombstone).values(install_hash=install_hash).on_conflict_do_nothing())
+    if session.scalar(select(exists().where(Report.install_hash == install_hash))):
+        increment_report_revision(session)
 
 
 def clear_deleted_installs(session: Session) -> None:
     """Delete the records of every install that has a tombstone, then the expired tombstones."""
     lock_transaction(session, b"deletions")
     deleted_hashes = select(Tombstone.install_hash)
-    session.execute(delete(Trip).where(Trip.install_hash.in_(deleted_hashes)))
-    deleted_report_ids = session.scalars(
-        delete(Report).where(Report.install_hash.in_(deleted_hashes)).returning(Report.id)
-    ).all()
-    if deleted_report_ids:
-        increment_report_revision(session)
+    for model in (Report, Trip):
+        session.execute(delete(model).where(model.install_hash.in_(deleted_hashes)))
     is_expired = Tombstone.requested_at < func.now() - TOMBSTONE_LIFETIME
     session.execute(delete(Tombstone).where(is_expired))

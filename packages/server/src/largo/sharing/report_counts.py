@@ -1,15 +1,18 @@
 """The effect of reports on scores."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.orm import Session
 
-from largo.db.models import Report, ReportRevision
+from largo.db.models import Report, ReportRevision, Tombstone
 
 
 def count_reports(session: Session) -> dict[str, int]:
-    """Return the count for each segment id. An install counts once, however often it reports."""
-    install_count = func.count(Report.install_hash.distinct())
-    rows = session.execute(select(Report.segment_id, install_count).group_by(Report.segment_id))
+    """Return the count for each segment id, without the reports that await deletion."""
+    rows = session.execute(
+        select(Report.segment_id, func.count())
+        .where(~exists().where(Tombstone.install_hash == Report.install_hash))
+        .group_by(Report.segment_id)
+    )
     return dict(rows.all())
 
 

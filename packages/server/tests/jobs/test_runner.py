@@ -1,4 +1,5 @@
 import shutil
+from contextlib import nullcontext
 from unittest.mock import Mock
 
 import pytest
@@ -7,6 +8,7 @@ from largo.db.locks import try_lock
 from largo.jobs import runner
 from largo.jobs.runner import LOCK_NAME, run_queued_jobs
 from largo.jobs.schemas import JobKind, JobState
+from largo.scoring.model import ScoringModel
 from tests.jobs.builders import add_job, read_job
 from tests.service_builders import build_coverage_file, read_active_release
 
@@ -65,6 +67,21 @@ def test_job_of_a_running_worker_is_not_touched(settings, engine):
         run_queued_jobs(settings, engine)
 
     assert read_job(engine, job_id).state == JobState.RUNNING
+
+
+def test_job_that_another_process_failed_activates_nothing(settings, engine, monkeypatch):
+    def parse_during_another_sweep(content):
+        run_queued_jobs(settings, engine)
+        return ScoringModel()
+
+    # The lock is always free, as after a restart of PostgreSQL.
+    monkeypatch.setattr(runner, "try_lock", lambda *_: nullcontext(True))
+    monkeypatch.setattr(runner, "parse_scoring_model", parse_during_another_sweep)
+    add_job(settings, engine)
+
+    run_queued_jobs(settings, engine)
+
+    assert read_active_release(engine).version == 1
 
 
 def test_missing_upload_names_the_data_directory_setting(settings, engine):

@@ -22,7 +22,7 @@ from largo.updates.roads import RoadSources, import_roads
 from largo.updates.summary_text import format_summary
 
 LOCK_NAME = b"jobs"
-INTERRUPTED_MESSAGE = "The worker stopped during the job. Nothing changed; upload the files again."
+INTERRUPTED_MESSAGE = "An outage interrupted the job. Nothing changed; upload the files again."
 UNEXPECTED_ERROR_MESSAGE = "An unexpected error occurred; see the worker's log. Nothing changed."
 
 logger = logging.getLogger(__name__)
@@ -54,6 +54,7 @@ def _run_job(settings: Settings, engine: Engine, job: Job) -> JobStatus:
         # The release and the job's result commit together.
         with begin_session(engine) as session:
             release, message = _apply_files(session, JobKind(job.kind), JobFiles(settings, job.id))
+            _check_still_running(session, job.id)
             status = _finish_job(session, job.id, message, str(release.version))
     except REFUSAL_ERRORS as error:
         return _fail_job(engine, job.id, str(error))
@@ -87,6 +88,12 @@ def _apply_files(session: Session, kind: JobKind, files: JobFiles) -> tuple[Rele
             [path] = files.list_paths(FileRole.SCORING_MODEL)
             model = parse_scoring_model(path.read_bytes())
             return activate_scoring_model(session, model), "The scoring model is active."
+
+
+def _check_still_running(session: Session, job_id: UUID) -> None:
+    """A restart of PostgreSQL releases the lock, after which another process fails the job."""
+    if session.get_one(Job, job_id, with_for_update=True).state != JobState.RUNNING:
+        raise UpdateError(INTERRUPTED_MESSAGE)
 
 
 def _fail_job(engine: Engine, job_id: UUID, message: str) -> JobStatus:

@@ -41,7 +41,8 @@ def get_suggestions(snapshot: CurrentSnapshot) -> Suggestions:
 def load_base_map(snapshot: Snapshot, engine: Engine) -> BaseMap:
     with begin_session(engine) as session:
         extract_paths = session.get_one(Dataset, snapshot.dataset.id).extract_paths
-    features = read_features([Path(path) for path in extract_paths])
+    # An extract may have been moved or deleted since its import.
+    features = read_features([path for path in map(Path, extract_paths) if path.is_file()])
     # Some extracts have no place nodes.
     place_names = {feature.name for feature in features if feature.layer == "place"}
     town_labels = [

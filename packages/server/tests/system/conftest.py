@@ -9,7 +9,6 @@ import httpx
 import pytest
 from sqlalchemy import Engine, delete
 
-from dev.database import create_database
 from dev.processes import (
     BackgroundProcess,
     build_api_process,
@@ -17,7 +16,9 @@ from dev.processes import (
     create_loopback_client,
     find_free_port,
 )
+from largo.db.creation import create_database
 from largo.db.engine import begin_session, open_engine
+from largo.db.migration import migrate_database
 from largo.db.models import Report, Trip
 from largo.settings import Settings
 from largo.sharing.report_counts import increment_report_revision
@@ -59,6 +60,7 @@ def shared_deployment():
         )
         worker = build_largo_process(settings, directory / "worker.log", "worker")
         create_database(settings.database_url)
+        migrate_database(settings.database_url)
         stack.enter_context(worker)
         engine = stack.enter_context(open_engine(settings.database_url))
         run_transaction(engine, activate_town)

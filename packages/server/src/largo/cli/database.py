@@ -8,13 +8,22 @@ import typer
 from sqlalchemy.orm import Session
 
 from largo.db.active_release import get_active_version
+from largo.db.creation import create_database
 from largo.db.engine import begin_session, open_engine
-from largo.db.migration import is_migrated
+from largo.db.migration import is_migrated, migrate_database, read_revision
 from largo.db.models import Release
 from largo.jobs.cleanup import clean_up_storage
 from largo.notifications import publish_release
 from largo.settings import Settings
 from largo.updates.releases import require_active_release
+
+
+def initialize_database(settings: Settings) -> None:
+    """Create the database and its schema if absent. An existing schema is never changed."""
+    if create_database(settings.database_url):
+        typer.echo("Created the database of DATABASE_URL.")
+    if read_revision(settings.database_url) is None:
+        migrate_database(settings.database_url)
 
 
 def check_database(settings: Settings) -> None:

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
+from psycopg.errors import InsufficientPrivilege
 from pydantic import ValidationError
 from typer.core import TyperGroup
 
@@ -19,6 +20,8 @@ def exit_on_error() -> Iterator[None]:
         yield
     except CONNECTION_ERRORS as error:
         sys.exit(f"Error: {describe_connection_error(error)}")
+    except InsufficientPrivilege as error:
+        sys.exit(f"Error: The role of DATABASE_URL lacks a privilege ({error})")
     except REFUSAL_ERRORS as error:
         sys.exit(f"Error: {error}")
     except ValidationError as error:

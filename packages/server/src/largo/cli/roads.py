@@ -10,7 +10,7 @@ from uuid import uuid4
 import typer
 from rich.progress import BarColumn, Progress, TaskID, TextColumn, TimeElapsedColumn
 
-from largo.cli.database import begin_update
+from largo.cli.database import begin_update, initialize_database
 from largo.importer import sicily
 from largo.importer.download import fetch_source
 from largo.importer.extract import Bounds
@@ -51,6 +51,7 @@ def _import_sources(
     from largo.updates.roads import RoadSources, import_roads
 
     settings = Settings()
+    initialize_database(settings)
     with _create_download_directory(settings) as directory, begin_update(settings) as session:
         with show_progress() as on_progress:
             sources = RoadSources(

@@ -9,7 +9,7 @@ from pydantic import SecretStr
 
 from largo.api.app import create_app
 from largo.api.server import run_server
-from largo.cli.database import check_database
+from largo.cli.database import check_database, initialize_database
 from largo.db.migration import migrate_database
 from largo.jobs.queue import WorkerPool
 from largo.settings import Settings
@@ -50,6 +50,8 @@ def write_openapi(path: Path) -> None:
 
 @database_commands.command("migrate")
 def migrate_schema() -> None:
-    """Apply the pending migrations."""
-    migrate_database(Settings().database_url)
+    """Create the database if it is absent, and apply the pending migrations."""
+    settings = Settings()
+    initialize_database(settings)
+    migrate_database(settings.database_url)
     typer.echo("The database schema is current.")

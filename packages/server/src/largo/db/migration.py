@@ -17,5 +17,10 @@ def migrate_database(database_url: str) -> None:
 
 def is_migrated(database_url: str) -> bool:
     head_revision = ScriptDirectory.from_config(Config(CONFIG_PATH)).get_current_head()
+    return read_revision(database_url) == head_revision
+
+
+def read_revision(database_url: str) -> str | None:
+    """Return None before the first migration."""
     with open_engine(database_url) as engine, engine.connect() as connection:
-        return MigrationContext.configure(connection).get_current_revision() == head_revision
+        return MigrationContext.configure(connection).get_current_revision()

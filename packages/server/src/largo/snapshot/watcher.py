@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, suppress
 import anyio
 from sqlalchemy import Engine
 
+from largo.db.active_release import NO_DATASET_MESSAGE
 from largo.db.engine import CONNECTION_ERRORS, describe_connection_error
 from largo.notifications import listen_for_releases
 from largo.settings import Settings
@@ -36,6 +37,8 @@ class SnapshotWatcher:
         # A process that restarts during a database outage loads its snapshot afterwards.
         with suppress(*CONNECTION_ERRORS):
             await self._refresh_snapshot()
+            if self.snapshot is None:
+                logger.warning(NO_DATASET_MESSAGE)
         async with anyio.create_task_group() as tasks:
             tasks.start_soon(self._poll_database)
             tasks.start_soon(self._release_memory_after_switches)

@@ -1,5 +1,6 @@
 """A temporary database for the session, emptied after each test that uses it."""
 
+import hypothesis
 import pytest
 import redis
 from sqlalchemy import delete
@@ -9,6 +10,15 @@ from largo.db.engine import open_engine
 from largo.db.models import Base, ReportRevision
 from largo.settings import Settings
 from tests.service_builders import activate_town, build_settings, run_transaction
+
+# Property tests repeat exactly, and none fails because the machine is slow.
+hypothesis.settings.register_profile(
+    "repeatable",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("repeatable")
 
 
 @pytest.fixture(scope="session")

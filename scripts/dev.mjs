@@ -1,9 +1,9 @@
 // Runs the API, the worker, Metro and the preview until one fails or Ctrl-C.
 import concurrently from 'concurrently';
 
-const apiPort = process.env.API_PORT ?? '8000';
-const metroPort = process.env.METRO_PORT ?? '8081';
-const previewPort = process.env.PREVIEW_PORT ?? '5173';
+const apiPort = process.env.API_PORT || '8000';
+const metroPort = process.env.METRO_PORT || '8081';
+const previewPort = process.env.PREVIEW_PORT || '5173';
 const python = 'poetry -C packages/server run python';
 
 console.log(`Largo preview: http://localhost:${previewPort}`);

@@ -87,5 +87,5 @@ class FootprintIndex:
         bounds = shapely.bounds(shapes)
         _, nearby = self.find_in_boxes(bounds[:, :2] - distance_m, bounds[:, 2:] + distance_m)
         corners, corner_ring, ring_polygon = self._get_rings(np.unique(nearby))
-        rings = shapely.linearrings(corners, indices=corner_ring)
+        rings = np.asarray(shapely.linearrings(corners, indices=corner_ring))
         return shapely.STRtree(np.asarray(shapely.polygons(rings, indices=ring_polygon)))

@@ -19,10 +19,10 @@ _CUT_PRECISION_M = 2.0
 
 def project_zone(zone: Zone, projection: MetricProjection) -> Zone:
     """Convert the area from degrees to metres."""
-    area = shapely.transform(
-        zone.area, lambda degrees: projection.project_vertices(degrees * MICRODEGREES_PER_DEGREE)
+    vertices = shapely.get_coordinates(zone.area) * MICRODEGREES_PER_DEGREE
+    return Zone(
+        shapely.set_coordinates(zone.area, projection.project_vertices(vertices)), zone.rule
     )
-    return Zone(area, zone.rule)
 
 
 def inset_zone(zone: Zone) -> Zone:

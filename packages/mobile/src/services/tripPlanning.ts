@@ -1,10 +1,9 @@
 import { restorePlan } from '../domain/routeCache/cachedPlan';
-import { applyExclusions } from '../domain/routeCache/exclusions';
 import type { ScoredPlan } from '../domain/routes/scoredRoute';
-import { planScoredRoutes } from './routePlanning';
-import type { ApiServices, RouteQuery } from './services';
-import type { RecordStore } from './storage/recordStore';
-import { loadCachedPlans, loadExclusions } from './storage/routeCache';
+import { planScoredRoutes, type PlanningDependencies } from './routePlanning';
+import type { RouteQuery } from './services';
+import { exclusionsRecord } from './storage/exclusionsRecord';
+import { loadCachedPlans } from './storage/routeCache';
 
 export interface PlannedTrip {
   query: RouteQuery;
@@ -12,24 +11,10 @@ export interface PlannedTrip {
   isFromCache: boolean;
 }
 
-interface PlanningContext {
-  services: Pick<ApiServices, 'routeSource' | 'routeScorer'>;
-  store: RecordStore;
+interface PlanningContext extends PlanningDependencies {
   isOnline: boolean;
   /** The first instruction of a cached route that is joined midway. */
   joinInstruction: string;
-}
-
-async function planOnServer(
-  { services, store }: PlanningContext,
-  query: RouteQuery
-): Promise<ScoredPlan> {
-  const plan = await planScoredRoutes(services, query);
-  if (plan.isScorerAvailable) {
-    return plan;
-  }
-  const exclusions = await loadExclusions(store, query.destination);
-  return applyExclusions(plan, exclusions, query.vehicle);
 }
 
 async function planFromCache(
@@ -37,7 +22,8 @@ async function planFromCache(
   query: RouteQuery
 ): Promise<PlannedTrip | null> {
   const cachedPlans = await loadCachedPlans(store, query.destination);
-  const plan = restorePlan(cachedPlans, query, joinInstruction);
+  const exclusions = store.get(exclusionsRecord);
+  const plan = restorePlan(cachedPlans, exclusions, query, joinInstruction);
   return plan && { query, plan, isFromCache: true };
 }
 
@@ -49,7 +35,7 @@ export function planTrip(
   if (!context.isOnline) {
     return planFromCache(context, query);
   }
-  return planOnServer(context, query).then(
+  return planScoredRoutes(context, query).then(
     plan => ({ query, plan, isFromCache: false }),
     () => planFromCache(context, query)
   );

@@ -3,10 +3,10 @@ import { ApiError } from '../../src/services/apiError';
 import type { RouteQuery } from '../../src/services/services';
 import { preferencesRecord } from '../../src/services/storage/preferencesRecord';
 import { RecordStore } from '../../src/services/storage/recordStore';
-import { cachePlan } from '../../src/services/storage/routeCache';
+import { updateRouteCache } from '../../src/services/storage/routeCache';
 import { planTrip } from '../../src/services/tripPlanning';
-import { buildPoint } from '../support/builders';
-import { createFakeServices } from '../support/fakeServices';
+import { buildPoint, buildRoutePlan } from '../support/builders';
+import { createFakeServices, type FakeServices } from '../support/fakeServices';
 import { buildExcludedRoute } from '../support/routeBuilders';
 import { buildVehicle } from '../support/storedRecords';
 
@@ -27,7 +27,7 @@ async function setUpPlanning() {
 
   async function planAndCache(query = buildQuery()) {
     const trip = (await planTrip({ ...context, isOnline: true }, query))!;
-    await cachePlan(store, query, trip.plan);
+    await updateRouteCache(store, query, trip.plan);
     return trip;
   }
   const planOffline = (query = buildQuery()) =>
@@ -37,6 +37,12 @@ async function setUpPlanning() {
       key.includes('route/')
     );
   return { services, planAndCache, planOffline, getEntryKeys };
+}
+
+function excludeRouteThenTimeOut({ routeScorer }: FakeServices) {
+  routeScorer.scoreRoutes
+    .mockResolvedValueOnce([buildExcludedRoute({ routeId: 'route-1' }).score])
+    .mockRejectedValue(new ApiError('timeout'));
 }
 
 it('falls back to the cache when the server refuses to plan', async () => {
@@ -58,9 +64,7 @@ it('does not serve a cached plan for a nearby destination', async () => {
 
 it('keeps a route excluded when the scorer later fails', async () => {
   const { services, planAndCache } = await setUpPlanning();
-  services.routeScorer.scoreRoutes
-    .mockResolvedValueOnce([buildExcludedRoute({ routeId: 'route-1' }).score])
-    .mockRejectedValue(new ApiError('timeout'));
+  excludeRouteThenTimeOut(services);
   await planAndCache();
   await planAndCache();
 
@@ -69,6 +73,46 @@ it('keeps a route excluded when the scorer later fails', async () => {
   expect(plan).toMatchObject({
     isScorerAvailable: false,
     routes: [{ score: { excluded: true } }],
+  });
+});
+
+it('keeps a road excluded on an unscored trip to another destination', async () => {
+  const { services, planAndCache } = await setUpPlanning();
+  excludeRouteThenTimeOut(services);
+  await planAndCache();
+
+  const { plan } = await planAndCache(buildQuery(500));
+
+  expect(plan.routes).toMatchObject([{ score: { excluded: true } }]);
+});
+
+describe('when the server finds the trip blocked', () => {
+  const blockedPlan = buildRoutePlan({
+    candidates: [],
+    noRouteReason: 'blocked',
+  });
+
+  it('removes the plan cached for the vehicle', async () => {
+    const { services, planAndCache, planOffline } = await setUpPlanning();
+    await planAndCache();
+    services.routeSource.planRoutes.mockResolvedValue(blockedPlan);
+
+    await planAndCache();
+
+    expect(await planOffline()).toBeNull();
+  });
+
+  it('keeps the plan cached for a smaller vehicle', async () => {
+    const { services, planAndCache, planOffline } = await setUpPlanning();
+    await planAndCache();
+    services.routeSource.planRoutes.mockResolvedValue(blockedPlan);
+
+    await planAndCache({
+      ...buildQuery(),
+      vehicle: buildVehicle({ heightM: 4 }),
+    });
+
+    expect(await planOffline()).not.toBeNull();
   });
 });
 

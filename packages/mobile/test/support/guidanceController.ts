@@ -26,6 +26,7 @@ export async function startController(
   const locale = createVoiceLocale('en-GB');
   const controller = new GuidanceController(buildActiveTrip(route), {
     services,
+    store,
     tripLog: new TripLog(store, jest.fn()),
     profile: {
       vehicle: buildVehicle(),

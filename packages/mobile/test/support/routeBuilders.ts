@@ -3,11 +3,13 @@ import type {
   RouteScore,
   ScoredSegment,
 } from '../../src/domain/apiTypes';
+import { attachScores } from '../../src/domain/routes/fallbackScore';
 import type { ScoredRoute } from '../../src/domain/routes/scoredRoute';
 import {
   buildCandidate,
   buildPoint,
   buildRestriction,
+  buildRoutePlan,
   buildRouteScore,
   buildScoredSegment,
 } from './builders';
@@ -48,6 +50,16 @@ export function buildExcludedRoute(fields?: RouteFields): ScoredRoute {
     limits: [{ ...arch, status: 'exceeded' }],
     ...fields,
   });
+}
+
+export function buildScoredPlan(
+  routes: ScoredRoute[],
+  { isScorerAvailable = true } = {}
+) {
+  return attachScores(
+    buildRoutePlan({ candidates: routes.map(route => route.candidate) }),
+    isScorerAvailable ? routes.map(route => route.score) : []
+  );
 }
 
 /** Consecutive segments of one edge and, by default, 100 m each. */

@@ -1,14 +1,14 @@
 import type { Position, RoutePlan, VehicleDimensions } from '../apiTypes';
 import { getDistanceM, toLngLat } from '../geo';
+import {
+  applyExclusions,
+  findBlockingExclusions,
+  type Exclusion,
+} from '../routes/exclusions';
 import { attachScores } from '../routes/fallbackScore';
 import type { ScoredPlan } from '../routes/scoredRoute';
 import { isNoLargerThan } from '../routes/vehicleFit';
-import {
-  applyExclusions,
-  filterExclusionsOnRoute,
-  updateExclusions,
-  type Exclusion,
-} from './exclusions';
+import { haveSameDimensions } from '../vehicles/vehicle';
 import { joinCandidate } from './joinCandidate';
 
 const SAME_ORIGIN_DISTANCE_M = 50;
@@ -21,19 +21,16 @@ export interface TripRequest {
 /** The last plan to one destination for one vehicle. */
 export interface CachedPlan extends TripRequest {
   plan: RoutePlan;
-  exclusions: Exclusion[];
 }
 
 export function createCachedPlan(
   { origin, vehicle }: TripRequest,
-  plan: ScoredPlan,
-  earlierExclusions: Exclusion[]
+  plan: ScoredPlan
 ): CachedPlan {
   return {
     origin,
     vehicle,
     plan: { ...plan, candidates: plan.routes.map(route => route.candidate) },
-    exclusions: updateExclusions(earlierExclusions, plan, vehicle),
   };
 }
 
@@ -52,20 +49,29 @@ function getPlanFromOrigin(
   return { ...plan, candidates, departurePoint: null };
 }
 
+/** The plans that fit `vehicle`, its own before those of larger vehicles. */
+export function selectUsablePlans(
+  cachedPlans: CachedPlan[],
+  vehicle: VehicleDimensions
+): CachedPlan[] {
+  const getRank = (cached: CachedPlan) =>
+    haveSameDimensions(cached.vehicle, vehicle) ? 0 : 1;
+  return cachedPlans
+    .filter(cached => isNoLargerThan(vehicle, cached.vehicle))
+    .sort((a, b) => getRank(a) - getRank(b));
+}
+
 /**
  * Returns the first of `cachedPlans`, all to one destination, that is safe for
- * `request`. Every road of the result is unknown.
+ * the request. Every road of the result is unknown.
  */
 export function restorePlan(
   cachedPlans: CachedPlan[],
+  exclusions: Exclusion[],
   { origin, vehicle }: TripRequest,
   departInstruction: string
 ): ScoredPlan | null {
-  const exclusions = cachedPlans.flatMap(cached => cached.exclusions);
-  const usablePlans = cachedPlans.filter(cached =>
-    isNoLargerThan(vehicle, cached.vehicle)
-  );
-  for (const cached of usablePlans) {
+  for (const cached of selectUsablePlans(cachedPlans, vehicle)) {
     const routePlan = getPlanFromOrigin(cached, origin, departInstruction);
     const plan = applyExclusions(
       attachScores(routePlan, []),
@@ -76,7 +82,8 @@ export function restorePlan(
     const routes = plan.routes.filter(
       ({ candidate, score }) =>
         score.excluded ||
-        filterExclusionsOnRoute(cached.exclusions, candidate).length === 0
+        findBlockingExclusions(exclusions, candidate, cached.vehicle).length ===
+          0
     );
     if (routes.length > 0) {
       return { ...plan, routes };

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
+import { useRecordStore } from '../../context/StorageContext';
 import { GuidanceController } from '../../services/guidance/guidanceController';
 import type { ActiveTrip } from '../../services/guidance/tripLog';
 import { useDrivingProfile } from '../useDrivingProfile';
@@ -17,6 +18,7 @@ export function useGuidanceController(
   const destination = activeTrip.itinerary.destination.label;
   const dependencies = {
     services: useServices(),
+    store: useRecordStore(),
     tripLog: useTripLog(),
     profile: useDrivingProfile(),
     language: useLanguage(),

@@ -12,7 +12,7 @@ import {
   locateEndpoints,
   type TripEndpoints,
 } from '../../domain/tripEndpoints';
-import { cachePlan } from '../../services/storage/routeCache';
+import { updateRouteCache } from '../../services/storage/routeCache';
 import { planTrip, type PlannedTrip } from '../../services/tripPlanning';
 import { useDrivingProfile } from '../useDrivingProfile';
 import { useLanguage } from '../useLanguage';
@@ -28,9 +28,9 @@ export type TripPlanState =
 function useCacheWriter(trip: PlannedTrip | null): void {
   const store = useRecordStore();
   useEffect(() => {
-    if (trip && !trip.isFromCache && trip.plan.routes.length > 0) {
+    if (trip && !trip.isFromCache) {
       // A failed write costs only the offline copy of a plan that is on screen.
-      cachePlan(store, trip.query, trip.plan).catch(() => {});
+      updateRouteCache(store, trip.query, trip.plan).catch(() => {});
     }
   }, [store, trip]);
 }

@@ -8,7 +8,7 @@ import type {
   RouteSource,
   SharingApi,
 } from '../services';
-import { zGeocodeResponse, zScoreResponse } from './generated/zod.gen';
+import { zGeocodeResponse } from './generated/zod.gen';
 import { parseResponse } from './httpClient';
 import { watchModelVersion } from './modelVersionSocket';
 import {
@@ -21,6 +21,7 @@ import {
   coverageSchema,
   overlayRoadsSchema,
   routePlanSchema,
+  routeScoresSchema,
 } from './responseSchemas';
 
 export function createApiServices(client: AxiosInstance): ApiServices {
@@ -58,7 +59,7 @@ function createRouteScorer(client: AxiosInstance): RouteScorer {
       const body = buildScoreRequest(query);
       const requestScores = async () => {
         const response = await client.post('/score', body);
-        return parseResponse(zScoreResponse, response).scores;
+        return parseResponse(routeScoresSchema, response).scores;
       };
       // Any failure, a refusal included, gets exactly one retry.
       return requestScores().catch(requestScores);
@@ -75,7 +76,7 @@ function createCoverageSource(client: AxiosInstance): CoverageSource {
     async getRoads(bounds, profile) {
       const body = buildRoadsRequest(bounds, profile);
       const response = await client.post('/roads', body);
-      return parseResponse(overlayRoadsSchema, response);
+      return parseResponse(overlayRoadsSchema, response).roads;
     },
     watchModelVersion: listener => watchModelVersion(socketUrl, listener),
   };

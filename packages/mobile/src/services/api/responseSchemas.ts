@@ -1,47 +1,22 @@
-// The generated schemas, extended to decode polylines.
-import type { Coverage, OverlayRoad, RoutePlan } from '../../domain/apiTypes';
+import { z } from 'zod';
+
 import {
+  zCoverageArea,
   zCoverageResponse,
+  zOverlayRoad,
   zRoadsResponse,
-  zRoutesResponse,
+  zScoreResponse,
 } from './generated/zod.gen';
-import { decodePolyline } from './polyline';
+import { polylineCodec, routePlanCodec } from './routeCodecs';
 
-export const routePlanSchema = zRoutesResponse
-  .transform(({ candidates, arrivalPoint, ...plan }): RoutePlan => ({
-    ...plan,
-    candidates: candidates.map(decodeGeometry),
-    arrivalPoint: arrivalPoint && {
-      ...arrivalPoint,
-      walkGeometry: arrivalPoint.walkGeometry
-        ? decodePolyline(arrivalPoint.walkGeometry)
-        : null,
-    },
-  }))
-  .refine(plan =>
-    plan.candidates.every(
-      ({ geometry, steps, segments }) =>
-        geometry.length >= 2 && steps.length >= 2 && segments.length >= 1
-    )
-  );
+// These two are compiled because a long trip has thousands of segments.
+export const routePlanSchema = z.compile(routePlanCodec);
+export const routeScoresSchema = z.compile(zScoreResponse);
 
-export const overlayRoadsSchema = zRoadsResponse.transform(
-  ({ roads }): OverlayRoad[] => roads.map(decodeGeometry)
-);
+export const overlayRoadsSchema = zRoadsResponse.extend({
+  roads: z.array(zOverlayRoad.extend({ geometry: polylineCodec })),
+});
 
-export const coverageSchema = zCoverageResponse.transform(
-  (coverage): Coverage => ({
-    ...coverage,
-    areas: coverage.areas.map(area => ({
-      ...area,
-      outlines: area.outlines.map(decodePolyline),
-    })),
-  })
-);
-
-function decodeGeometry<Item extends { geometry: string }>({
-  geometry,
-  ...fields
-}: Item) {
-  return { ...fields, geometry: decodePolyline(geometry) };
-}
+export const coverageSchema = zCoverageResponse.extend({
+  areas: z.array(zCoverageArea.extend({ outlines: z.array(polylineCodec) })),
+});

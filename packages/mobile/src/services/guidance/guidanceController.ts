@@ -23,6 +23,7 @@ import type {
   Services,
   Unsubscribe,
 } from '../services';
+import type { RecordStore } from '../storage/recordStore';
 import { planReroute } from './planReroute';
 import type { ActiveTrip, TripLog } from './tripLog';
 import { watchSignal } from './watchSignal';
@@ -33,6 +34,7 @@ export interface DriveSnapshot extends Drive {
 
 export interface GuidanceDependencies {
   services: Services;
+  store: RecordStore;
   tripLog: TripLog;
   profile: DrivingProfile;
   language: Language;
@@ -130,7 +132,7 @@ export class GuidanceController {
   }
 
   private async requestRoute(): Promise<void> {
-    const { services, profile, language } = this.dependencies;
+    const { profile, language } = this.dependencies;
     const { itinerary, guidance } = this.snapshot;
     if (!guidance.fix) {
       return;
@@ -146,7 +148,7 @@ export class GuidanceController {
     this.lastQuery = query;
     this.lastRequestMs = timestampMs;
     this.applyUpdate(startRouteRequest(this.snapshot));
-    const result = await planReroute(services, query);
+    const result = await planReroute(this.dependencies, query);
     const isCurrent =
       this.lastQuery === query && this.snapshot.reroute !== null;
     if (this.isRunning && isCurrent) {

@@ -1,15 +1,15 @@
 import type { ItineraryRoute } from '../../domain/guidance/itinerary';
 import type { RerouteFailure } from '../../domain/guidance/reroute';
 import { selectComfortRoute } from '../../domain/routes/routeSelection';
-import { planScoredRoutes } from '../routePlanning';
-import type { ApiServices, RouteQuery } from '../services';
+import { planScoredRoutes, type PlanningDependencies } from '../routePlanning';
+import type { RouteQuery } from '../services';
 
 /** Plans, scores and selects by the Comfort rule. Never rejects. */
 export async function planReroute(
-  services: ApiServices,
+  dependencies: PlanningDependencies,
   query: RouteQuery
 ): Promise<ItineraryRoute | RerouteFailure> {
-  const plan = await planScoredRoutes(services, query).catch(() => null);
+  const plan = await planScoredRoutes(dependencies, query).catch(() => null);
   if (!plan) {
     return 'unreachable';
   }

@@ -6,8 +6,8 @@ import {
   zRouteScore,
   zVehicleDimensions,
 } from '../api/generated/zod.gen';
+import { arrivalPointCodec, candidateCodec } from '../api/routeCodecs';
 import type { RecordStore } from './recordStore';
-import { arrivalPointCodec, candidateCodec } from './routeCodecs';
 
 export const ITINERARY_KEY = 'itinerary';
 

@@ -9,6 +9,7 @@ import {
   standAt,
 } from '../../support/drives';
 import { startController } from '../../support/guidanceController';
+import { buildExcludedRoute } from '../../support/routeBuilders';
 
 const approach = driveAlong('0,400 0,500');
 /** Its last fix ends 5 s of being more than 40 m past the turn. */
@@ -96,6 +97,19 @@ it('keeps the old route and says so if the new one is excluded', async () => {
   expect(services.speaker.getSpokenTexts().at(-1)).toMatch(
     /^No other route fits/
   );
+});
+
+it('does not follow an excluded route when the scorer then fails', async () => {
+  const { services, planRoutes, getRouteId } = await startController();
+  planRoutes.mockResolvedValue(newPlan);
+  services.routeScorer.scoreRoutes
+    .mockResolvedValueOnce([buildExcludedRoute({ routeId: 'new' }).score])
+    .mockRejectedValue(new Error('timeout'));
+
+  await emitTraces(services, approach, missedTurn, driveAlong('0,600 0,900'));
+
+  expect(planRoutes.mock.calls.length).toBeGreaterThan(1);
+  expect(getRouteId()).toBe('route-1');
 });
 
 it('says when the new route ends with a walk', async () => {

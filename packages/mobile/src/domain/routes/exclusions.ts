@@ -3,8 +3,8 @@ import type {
   CandidateRoute,
   VehicleDimensions,
 } from '../apiTypes';
-import type { ScoredPlan, ScoredRoute } from '../routes/scoredRoute';
-import { getVehicleSize, type LimitedDimension } from '../routes/vehicleFit';
+import type { ScoredPlan, ScoredRoute } from './scoredRoute';
+import { getVehicleSize, type LimitedDimension } from './vehicleFit';
 
 const MAX_EXCLUSION_COUNT = 200;
 
@@ -39,38 +39,57 @@ function findRouteExclusions(
   });
 }
 
-export function filterExclusionsOnRoute(
-  exclusions: Exclusion[],
-  candidate: CandidateRoute
-): Exclusion[] {
-  return exclusions.filter(exclusion =>
-    candidate.segments.some(
-      ({ segmentId }) => segmentId === exclusion.segmentId
-    )
-  );
-}
-
-function bindsVehicle(
+function appliesToVehicle(
   exclusion: Exclusion,
   vehicle: VehicleDimensions
 ): boolean {
   return getVehicleSize(vehicle, exclusion.dimension) >= exclusion.vehicleSize;
 }
 
-/** Only a new score of the same road replaces an earlier exclusion. */
+/** The exclusions that close a road of `candidate` to `vehicle`. */
+export function findBlockingExclusions(
+  exclusions: Exclusion[],
+  candidate: CandidateRoute,
+  vehicle: VehicleDimensions
+): Exclusion[] {
+  return exclusions.filter(
+    exclusion =>
+      appliesToVehicle(exclusion, vehicle) &&
+      candidate.segments.some(
+        ({ segmentId }) => segmentId === exclusion.segmentId
+      )
+  );
+}
+
+/**
+ * Adds the roads that the scorer blocked in `plan`. Removes an exclusion only
+ * if the scorer passed its road for a vehicle to which it applied.
+ */
 export function updateExclusions(
   exclusions: Exclusion[],
   plan: ScoredPlan,
   vehicle: VehicleDimensions
 ): Exclusion[] {
-  const rescoredRoutes = plan.isScorerAvailable ? plan.routes : [];
-  const replacedExclusions = rescoredRoutes.flatMap(({ candidate }) =>
-    filterExclusionsOnRoute(exclusions, candidate)
+  const cleared = plan.routes
+    .filter(({ score }) => plan.isScorerAvailable && !score.excluded)
+    .flatMap(({ candidate }) =>
+      findBlockingExclusions(exclusions, candidate, vehicle)
+    );
+  const updated = exclusions.filter(exclusion => !cleared.includes(exclusion));
+  const found = plan.routes.flatMap(route =>
+    findRouteExclusions(route, vehicle)
   );
-  return [
-    ...plan.routes.flatMap(route => findRouteExclusions(route, vehicle)),
-    ...exclusions.filter(exclusion => !replacedExclusions.includes(exclusion)),
-  ].slice(0, MAX_EXCLUSION_COUNT);
+  for (const exclusion of found) {
+    const isRecorded = updated.some(
+      other =>
+        other.segmentId === exclusion.segmentId &&
+        appliesToVehicle(other, vehicle)
+    );
+    if (!isRecorded) {
+      updated.unshift(exclusion);
+    }
+  }
+  return updated.slice(0, MAX_EXCLUSION_COUNT);
 }
 
 /** Excludes each route of `plan` that passes a road blocked for `vehicle`. */
@@ -79,12 +98,9 @@ export function applyExclusions(
   exclusions: Exclusion[],
   vehicle: VehicleDimensions
 ): ScoredPlan {
-  const bindingExclusions = exclusions.filter(exclusion =>
-    bindsVehicle(exclusion, vehicle)
-  );
   const routes = plan.routes.map(({ candidate, score }) => {
-    const [exclusion] = filterExclusionsOnRoute(bindingExclusions, candidate);
-    if (!exclusion) {
+    const [exclusion] = findBlockingExclusions(exclusions, candidate, vehicle);
+    if (!exclusion || score.excluded) {
       return { candidate, score };
     }
     const limits = exclusion.limit ? [exclusion.limit] : [];

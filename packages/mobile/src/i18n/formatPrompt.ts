@@ -4,6 +4,7 @@ import type { HazardSection } from '../domain/guidance/hazardSections';
 import { getWalk, type Itinerary } from '../domain/guidance/itinerary';
 import type { Prompt } from '../domain/guidance/prompt';
 import { roundDistanceM } from '../domain/guidance/roundDistance';
+import { roundWidthDownM } from '../domain/roundWidth';
 import type { Formatters } from './formatters';
 import { lowerFirst } from './lowerFirst';
 
@@ -101,7 +102,7 @@ function formatHazard(section: HazardSection, locale: VoiceLocale): string {
   if (kind === 'narrow' && widthM !== null) {
     return t('hazardWidth', {
       hazard,
-      width: formatNumber(Math.round(widthM * 10) / 10),
+      width: formatNumber(roundWidthDownM(widthM)),
     });
   }
   if (kind === 'steep' && gradientPercent !== null) {

@@ -66,3 +66,11 @@ it.each<[string, string, Prompt]>([
     italian
   );
 });
+
+it('rounds a spoken width down', () => {
+  const prompt = buildHazardPrompt(0, { widthM: 2.79 });
+
+  expect(formatPrompt(prompt, itinerary, createVoiceLocale('en-GB'))).toContain(
+    '2.7 metres'
+  );
+});

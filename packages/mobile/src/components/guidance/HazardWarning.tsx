@@ -12,6 +12,7 @@ import Animated, {
 
 import type { HazardSection } from '../../domain/guidance/hazardSections';
 import { roundDistanceM } from '../../domain/guidance/roundDistance';
+import { roundWidthDownM } from '../../domain/roundWidth';
 import { useActiveVehicle } from '../../hooks/useActiveVehicle';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Formatters } from '../../i18n/formatters';
@@ -100,11 +101,12 @@ function formatDetail(
 ): string {
   const { kind, widthM, gradientPercent, hazardCount, fromM, toM } = section;
   if (kind === 'narrow' && widthM !== null) {
-    const width = formatMetres(widthM, 1);
-    const spareM = widthM - vehicleWidthM;
+    const statedWidthM = roundWidthDownM(widthM);
+    const width = formatMetres(statedWidthM);
+    const spareM = roundWidthDownM(statedWidthM - vehicleWidthM);
     return spareM < MIN_SPARE_WIDTH_M
       ? t('warning.noSpare', { width })
-      : t('warning.width', { width, spare: formatMetres(spareM, 1) });
+      : t('warning.width', { width, spare: formatMetres(spareM) });
   }
   if (kind === 'steep' && gradientPercent !== null) {
     return t('warning.gradient', { percent: gradientPercent });

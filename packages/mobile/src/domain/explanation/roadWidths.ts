@@ -1,7 +1,8 @@
 import type { ScoredSegment } from '../apiTypes';
+import { roundWidthDownM } from '../roundWidth';
 import { sumLengthsM } from '../routes/segmentGroups';
 
-export type WidthSource = NonNullable<ScoredSegment['widthSource']>;
+type WidthSource = NonNullable<ScoredSegment['widthSource']>;
 export type WidthEvidence = WidthSource | 'unknown';
 
 export interface SegmentWithWidth extends ScoredSegment {
@@ -30,9 +31,7 @@ export function getStatedWidthM({
   widthM,
   widthSource,
 }: SegmentWithWidth): number {
-  return widthSource === 'mapped'
-    ? widthM
-    : Math.floor(Math.round(widthM * 100) / 10) / 10;
+  return widthSource === 'mapped' ? widthM : roundWidthDownM(widthM);
 }
 
 export function findNarrowestSegment(

@@ -27,10 +27,11 @@ const UNITS: Record<'m' | 't', Unit> = {
   },
 };
 
-const QUANTITY = /^(-?(?:\d+(?:[.,]\d*)?|[.,]\d+))\s*([a-z]*)$/;
+const QUANTITY = /^(-?(?:\d+(?:[.,]\d*)?|[.,]\d+))\s*(?:([a-z]+)\.?)?$/;
+const THOUSANDS_SPACE = /(\d)[\s'’](?=\d{3}(?!\d))/;
 const THOUSANDS_SEPARATOR = /[.,](?=\d{3}$)/;
 
-/** Parses text such as "2,3", "2.3 m" or "3.500 kg" into metres or tonnes. */
+/** Parses text such as "2,3", "2.3 m" or "3 500 kg" into metres or tonnes. */
 export function parseDimension(
   dimension: Dimension,
   text: string
@@ -63,11 +64,13 @@ export function parseDimension(
 }
 
 function parseQuantity(text: string, unit: Unit): number | null {
-  const match = QUANTITY.exec(text.trim().toLowerCase());
+  const match = QUANTITY.exec(
+    text.trim().toLowerCase().replace(THOUSANDS_SPACE, '$1')
+  );
   if (match === null) {
     return null;
   }
-  const [, digits, unitText] = match;
+  const [, digits, unitText = ''] = match;
   if (unit.spelling.test(unitText)) {
     return parseDecimal(digits);
   }

@@ -10,16 +10,23 @@ describe('parseDimension', () => {
     '2.3\u00a0metri',
     '230 cm',
     '2.300 mm',
+    '2\u202f300 mm',
+    '2,30 mt.',
   ])('reads %p as a width of 2.3 m', text => {
     expect(parseDimension('widthMirrorsM', text)).toEqual({ value: 2.3 });
   });
 
-  it.each(['3.5', '3,5 t', '3.500', '3500 kg', '3,500 kg', '3.500 Kg'])(
-    'reads %p as a weight of 3.5 t',
-    text => {
-      expect(parseDimension('weightT', text)).toEqual({ value: 3.5 });
-    }
-  );
+  it.each([
+    '3.5',
+    '3,5 t',
+    '3.500',
+    '3500 kg',
+    '3,500 kg',
+    '3.500 Kg.',
+    '3 500 kg',
+  ])('reads %p as a weight of 3.5 t', text => {
+    expect(parseDimension('weightT', text)).toEqual({ value: 3.5 });
+  });
 
   describe.each([
     ['widthMirrorsM', 1.4, 3],

@@ -5,7 +5,6 @@ import type * as Api from '../services/api/generated/types.gen';
 export type {
   AppliedLimit,
   AreaQuality,
-  AvoidedRestriction,
   Bounds,
   CandidateSegment,
   DeparturePoint,

@@ -14,11 +14,3 @@ export class ApiError extends Error {
     this.status = status;
   }
 }
-
-/** True if the request got no reply from the server. */
-export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.kind === 'network' || error.kind === 'timeout')
-  );
-}

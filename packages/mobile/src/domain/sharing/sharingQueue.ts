@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { ROUTE_KINDS } from '../routes/routeSelection';
+import { TRIP_STATES } from '../trip';
+
 /** How many sent or failed items a queue keeps. Queued items are never dropped. */
 const MAX_SETTLED_ITEM_COUNT = 50;
 
@@ -17,10 +20,10 @@ export const reportSchema = z.object({
 /** All that is shared about a trip: it holds no position or destination. */
 export const tripSummarySchema = z.object({
   id: z.string(),
-  routeKind: z.enum(['fastest', 'comfort', 'main']),
+  routeKind: z.enum(ROUTE_KINDS),
   startedAt: z.string(),
   endedAt: z.string().nullable(),
-  state: z.enum(['planned', 'guiding', 'finished', 'abandoned']),
+  state: z.enum(TRIP_STATES),
 });
 
 export const queuedTripSchema = tripSummarySchema.extend({

@@ -87,6 +87,19 @@ describe('reports', () => {
     expect(getStatuses()).toEqual(['sent', 'queued']);
   });
 
+  it('sends a queued report when sharing is turned on again', async () => {
+    const { shareReport, setSharing, getStatuses } = await createQueue();
+    shareReport(DRAFT);
+    shareReport(DRAFT);
+    setSharing(false);
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+    setSharing(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatuses()).toEqual(['sent', 'sent']);
+  });
+
   it('sends no further report once the store is closed', async () => {
     const { api, store, shareReport } = await createQueue();
     shareReport(DRAFT);

@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { ReportSheet } from '../components/sharing/ReportSheet';
 import type { AvoidableRoad } from '../domain/guidance/avoidableRoads';
 import { findSegment } from '../domain/guidance/guidanceRoute';
 import { getAlongM } from '../domain/guidance/tracking';
+import { useDriveSnapshot } from '../hooks/guidance/useDriveSnapshot';
 import { useGuidanceCamera } from '../hooks/guidance/useGuidanceCamera';
 import { useGuidanceController } from '../hooks/guidance/useGuidanceController';
 import { useBackHandler } from '../hooks/useBackHandler';
@@ -26,10 +27,7 @@ export function GuidanceScreen({
   route,
 }: ScreenProps<'Guidance'>): ReactElement {
   const controller = useGuidanceController(route.params);
-  const drive = useSyncExternalStore(
-    controller.subscribe,
-    controller.getSnapshot
-  );
+  const drive = useDriveSnapshot(controller);
   const guidanceCamera = useGuidanceCamera(drive);
   const insets = useSafeAreaInsets();
   const [overlay, setOverlay] = useState<Overlay | null>(null);

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import {
@@ -39,6 +45,9 @@ export function AppText({
         weight && { fontFamily: fontFamilies[weight] },
         isTabular && styles.tabular,
         style,
+        textProps.adjustsFontSizeToFit &&
+          Platform.OS === 'ios' &&
+          styles.shrinkable,
       ]}
       {...textProps}
     />
@@ -47,4 +56,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks text to 4 points if rounding leaves its frame below lineHeight.
+  shrinkable: { lineHeight: undefined },
 });

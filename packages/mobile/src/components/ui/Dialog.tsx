@@ -51,6 +51,7 @@ export function Dialog({
         style={styles.scrim}
         contentContainerStyle={styles.center}
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
       >
         <View style={styles.dialog}>
           <View style={styles.message}>

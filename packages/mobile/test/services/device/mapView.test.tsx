@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { PixelRatio, Text } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createI18n } from '../../../src/i18n/createI18n';
 import { createMapView } from '../../../src/services/device/map/createMapView';
@@ -135,6 +136,15 @@ describe.each(PLATFORMS)('on %s', platformName => {
     );
   });
 
+  it('counts the safe area once in the padding', () => {
+    const insets = { top: 60, right: 0, bottom: 30, left: 0 };
+    jest.mocked(useSafeAreaInsets).mockReturnValue(insets);
+
+    expect(renderMap().map.props.mapPadding).toMatchObject(
+      { ios: { top: 40, bottom: 220 }, android: PADDING }[platformName]
+    );
+  });
+
   it('applies the camera again when the padding changes', () => {
     renderMap().setProps({ padding: { ...PADDING, bottom: 400 } });
 
@@ -232,6 +242,16 @@ describe('only on android', () => {
   beforeEach(() => {
     mockPlatform('android');
     jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  });
+
+  it("redraws a marker's bitmap for new content instead of tracking it", () => {
+    const { setProps } = renderMap({ markers: [MARKER] });
+    nativeMethods.redraw.mockClear();
+
+    setProps({ markers: [{ ...MARKER, content: <Text>Flag</Text> }] });
+
+    expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
+    expect(nativeMethods.redraw).toHaveBeenCalledTimes(1);
   });
 
   it('draws dashes with butt caps, in pixels', () => {

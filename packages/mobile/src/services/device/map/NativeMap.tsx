@@ -1,13 +1,19 @@
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Polygon, UrlTile } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapViewProps } from '../../mapView';
 import { clampPadding } from './clampPadding';
 import { toLatLng } from './latLng';
 import { MapAttribution } from './MapAttribution';
 import { MapLines } from './MapLines';
-import { buildInitialCamera, moveCamera, readBounds } from './nativeCamera';
+import {
+  buildInitialCamera,
+  moveCamera,
+  readBounds,
+  toNativePadding,
+} from './nativeCamera';
 import { NativeMarker } from './NativeMarker';
 import { useCameraSync } from './useCameraSync';
 
@@ -23,6 +29,7 @@ export function NativeMap({ tileUrl, ...props }: NativeMapProps) {
   const { camera, lines, areas, markers, onViewportChange } = props;
   const mapRef = useRef<MapView>(null);
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const padding = clampPadding(props.padding, height);
   const [initialCamera] = useState(() => buildInitialCamera(camera, height));
   const [isReady, setIsReady] = useState(false);
@@ -57,7 +64,7 @@ export function NativeMap({ tileUrl, ...props }: NativeMapProps) {
         testID="map"
         style={StyleSheet.absoluteFill}
         initialCamera={initialCamera}
-        mapPadding={padding}
+        mapPadding={toNativePadding(padding, insets)}
         mapType={tileUrl && Platform.OS === 'android' ? 'none' : 'standard'}
         moveOnMarkerPress={false}
         showsCompass={false}

@@ -45,6 +45,8 @@ export function NativeMarker({
         y: (0.5 - anchor.y) * size.height,
       }}
       zIndex={zIndex}
+      // Otherwise Android redraws a moving marker's bitmap continuously.
+      tracksViewChanges={false}
       onPress={() => onPress?.()}
     >
       <View

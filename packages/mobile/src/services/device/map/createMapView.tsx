@@ -6,8 +6,9 @@ export function createMapView(mapboxToken: string | null): MapViewComponent {
   return function MapView(props: MapViewProps) {
     const { isDark } = useTheme();
     const tileUrl = mapboxToken && buildTileUrl(mapboxToken, isDark);
-    // MapKit would put changed tiles above the lines, so the map remounts.
-    return <NativeMap key={tileUrl} {...props} tileUrl={tileUrl} />;
+    // A new theme remounts the map: MapKit would put the new tiles above the
+    // lines, and Google Maps reads its colour scheme only once.
+    return <NativeMap key={String(isDark)} {...props} tileUrl={tileUrl} />;
   };
 }
 

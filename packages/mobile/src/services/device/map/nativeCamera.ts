@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import type { Camera, default as MapView } from 'react-native-maps';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Bounds } from '../../../domain/apiTypes';
 import { getCenter, RADIANS_PER_DEGREE } from '../../../domain/geo';
-import type { MapCamera } from '../../mapView';
+import type { MapCamera, MapPadding } from '../../mapView';
 import { toLatLng } from './latLng';
 import { getMetresPerPoint } from './mapScale';
 
@@ -59,6 +61,21 @@ export function buildInitialCamera(
     },
     mapHeight
   );
+}
+
+/** On iOS the padding becomes layout margins, to which UIKit adds `insets`. */
+export function toNativePadding(
+  padding: MapPadding,
+  insets: EdgeInsets
+): MapPadding {
+  if (Platform.OS !== 'ios') {
+    return padding;
+  }
+  return {
+    ...padding,
+    top: Math.max(0, padding.top - insets.top),
+    bottom: Math.max(0, padding.bottom - insets.bottom),
+  };
 }
 
 /** Google Maps reads `zoom`, and MapKit reads `altitude`. */

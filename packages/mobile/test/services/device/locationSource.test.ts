@@ -88,8 +88,20 @@ describe.each(PLATFORMS)('on %s', platformName => {
     const { onError } = await startWatching();
 
     emitError(code);
+    jest.advanceTimersByTime(5_000);
 
     expect(onError).toHaveBeenCalledWith(expectedError);
+  });
+
+  it('does not report an outage that a fix ends within 5 s', async () => {
+    const { onError } = await startWatching();
+
+    emitError(2);
+    jest.advanceTimersByTime(4_000);
+    emitPosition();
+    jest.advanceTimersByTime(5_000);
+
+    expect(onError).not.toHaveBeenCalled();
   });
 
   it('starts one native watcher for simultaneous watchers', async () => {

@@ -29,7 +29,7 @@ export class DeviceLocationSource implements LocationSource {
     AppState.addEventListener('change', () => this.syncWatcher());
     if (Platform.OS === 'android') {
       // Turning location on from the quick settings changes only the focus.
-      AppState.addEventListener('focus', () => this.retryAfterError());
+      AppState.addEventListener('focus', () => this.restartIfNoFix());
     }
   }
 
@@ -58,7 +58,7 @@ export class DeviceLocationSource implements LocationSource {
     if (needsSettings) {
       await Linking.openSettings();
     } else {
-      this.retryAfterError();
+      this.restartIfNoFix();
     }
   }
 
@@ -101,8 +101,8 @@ export class DeviceLocationSource implements LocationSource {
     }
   }
 
-  private retryAfterError(): void {
-    if (typeof this.latestEvent === 'string') {
+  private restartIfNoFix(): void {
+    if (this.latestEvent === null || typeof this.latestEvent === 'string') {
       this.stopWatcher();
       this.syncWatcher();
     }

@@ -7,6 +7,8 @@ import type { LocationFix } from '../../../domain/locationFix';
 import type { LocationError, Unsubscribe } from '../../services';
 
 const PERMISSION_DENIED_CODE = 1;
+/** Both platforms report brief outages between good fixes, and at the start. */
+const UNAVAILABLE_DELAY_MS = 5_000;
 
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
@@ -33,13 +35,32 @@ export function configureGeolocation(): void {
 export function startNativeWatcher(
   listener: (event: LocationEvent) => void
 ): Unsubscribe {
+  let outageTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearOutageTimer(): void {
+    clearTimeout(outageTimer);
+    outageTimer = undefined;
+  }
+
+  function handleEvent(event: LocationEvent): void {
+    if (event === 'unavailable') {
+      outageTimer ??= setTimeout(() => listener(event), UNAVAILABLE_DELAY_MS);
+    } else {
+      clearOutageTimer();
+      listener(event);
+    }
+  }
+
   const watchId = Geolocation.watchPosition(
-    position => listener(toLocationEvent(position)),
+    position => handleEvent(toLocationEvent(position)),
     ({ code }) =>
-      listener(code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'),
+      handleEvent(code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'),
     WATCH_OPTIONS
   );
-  return () => Geolocation.clearWatch(watchId);
+  return () => {
+    clearOutageTimer();
+    Geolocation.clearWatch(watchId);
+  };
 }
 
 // iOS marks an invalid accuracy, speed or heading with a negative value.

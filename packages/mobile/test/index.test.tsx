@@ -3,7 +3,9 @@ import Geolocation from '@react-native-community/geolocation';
 import { render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { AppRegistry } from 'react-native';
+import { getLocales } from 'react-native-localize';
 
+import { resources } from '../src/i18n/resources';
 import { encodeRecord } from '../src/services/storage/storedRecord';
 import { vehiclesRecord } from '../src/services/storage/vehiclesRecord';
 import { mockWebSocket } from './support/mockWebSocket';
@@ -32,7 +34,7 @@ jest.mock('@react-native-community/geolocation', () => ({
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-background-actions', () => ({}));
 jest.mock('react-native-localize', () => ({
-  getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB' }],
+  getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
 }));
 jest.mock('react-native-tts', () => ({ addListener: jest.fn() }));
 
@@ -60,6 +62,25 @@ it('opens on vehicle setup at first launch', async () => {
   await renderRoot();
 
   expect(screen.getByText('What do you drive?')).toBeOnTheScreen();
+});
+
+it("reads the phone's language at each mount", async () => {
+  jest
+    .mocked(getLocales)
+    .mockReturnValueOnce([
+      {
+        languageCode: 'it',
+        languageTag: 'it-IT',
+        countryCode: 'IT',
+        isRTL: false,
+      },
+    ]);
+
+  await renderRoot();
+
+  expect(
+    screen.getByText(resources.it.vehicles.setup.question)
+  ).toBeOnTheScreen();
 });
 
 it('opens on the native map, with location, when a vehicle is stored', async () => {

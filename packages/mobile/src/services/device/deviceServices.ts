@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../services';
 import { createConnectivity } from './connectivity';
 import { createGuidanceRuntime } from './guidanceRuntime';
-import { getDeviceLocale } from './locale';
 import { DeviceLocationSource } from './location/DeviceLocationSource';
 import { createMapView } from './map/createMapView';
 import { createSpeaker } from './speaker';
@@ -11,7 +10,7 @@ import { createSpeaker } from './speaker';
 /** With a null `mapboxToken`, the map is the platform's own. */
 export function createDeviceServices(
   mapboxToken: string | null
-): DeviceServices {
+): Omit<DeviceServices, 'locale'> {
   const locationSource = new DeviceLocationSource();
   return {
     MapView: createMapView(mapboxToken),
@@ -21,6 +20,5 @@ export function createDeviceServices(
     connectivity: createConnectivity(),
     // iOS excludes the default store from backups, unlike createAsyncStorage.
     keyValueStore: AsyncStorage,
-    locale: getDeviceLocale(),
   };
 }

@@ -78,7 +78,9 @@ export interface LocationSource {
 }
 
 export interface Speaker {
+  /** Queues `text`, and settles when it has been spoken or has failed. */
   speak(text: string, language: Language): Promise<void>;
+  /** Also empties the queue. */
   stop(): void;
 }
 

@@ -1,7 +1,11 @@
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createSpeaker } from '../../../src/services/device/speaker';
-import { mockPlatform, PLATFORMS } from '../../support/nativePlatform';
+import {
+  flushPromises,
+  mockPlatform,
+  PLATFORMS,
+} from '../../support/nativePlatform';
 
 // The library's JavaScript runs, on top of a mock of its native module.
 jest.mock('react-native-tts', () => {
@@ -24,7 +28,24 @@ jest.mock('react-native-tts', () => {
 
 const engine = NativeModules.TextToSpeech;
 
-beforeEach(() => jest.clearAllMocks());
+function finishPrompt() {
+  DeviceEventEmitter.emit('tts-finish');
+}
+
+/** The first prompt keeps playing until the test ends it. */
+async function queueTwoPrompts() {
+  engine.speak.mockResolvedValueOnce(undefined);
+  const speaker = createSpeaker();
+  void speaker.speak('Turn left', 'en');
+  void speaker.speak('Narrow road', 'en');
+  await flushPromises();
+  return speaker;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  engine.speak.mockImplementation(finishPrompt);
+});
 
 describe.each(PLATFORMS)('on %s', platformName => {
   beforeEach(() => void mockPlatform(platformName));
@@ -41,6 +62,33 @@ describe.each(PLATFORMS)('on %s', platformName => {
       ['Turn left', {}],
       ['Narrow road', {}],
     ]);
+  });
+
+  it('holds a prompt until the previous one has ended', async () => {
+    await queueTwoPrompts();
+    expect(engine.speak).toHaveBeenCalledTimes(1);
+
+    finishPrompt();
+    await flushPromises();
+
+    expect(engine.speak).toHaveBeenCalledTimes(2);
+  });
+
+  it('continues after 15 s if the engine reports no end', async () => {
+    await queueTwoPrompts();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(engine.speak).toHaveBeenCalledTimes(2);
+  });
+
+  it('drops a queued prompt on stop', async () => {
+    const speaker = await queueTwoPrompts();
+
+    speaker.stop();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(engine.speak).toHaveBeenCalledTimes(1);
   });
 
   it('selects the voice of the language', async () => {

@@ -6,7 +6,6 @@ import numpy as np
 
 from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.importer.footprints import FootprintIndex
-from largo.importer.polylines import split_into_batches
 from largo.importer.ray_casting import SAMPLE_SPACING_M, measure_gaps
 from largo.importer.segment_graph import SegmentGraph
 
@@ -42,7 +41,7 @@ def measure_clearances(graph: SegmentGraph, footprints: FootprintIndex) -> Clear
         end_width_m = np.minimum(end_width_m, backward_m[np.maximum(last - step, first)])
     pinch_width_m = np.minimum.reduceat(gaps_m, first)
     # Perpendicular rays miss two corners that face each other diagonally.
-    for batch in split_into_batches(measured):
+    for batch in graph.lines.split_into_batches(measured):
         crossed_m = footprints.measure_crossed_gaps(
             graph.lines.build_geometries(batch), MAX_PINCH_M
         )
@@ -63,7 +62,7 @@ def _find_width_evidence(
     """Where buildings are mapped nearby, the absence of close walls is evidence too."""
     has_evidence: BoolArray = graph.get_column("has_width_evidence", bool)
     has_evidence |= np.isfinite(pinch_width_m)
-    for batch in split_into_batches(np.flatnonzero(graph.is_drivable & ~has_evidence)):
+    for batch in graph.lines.split_into_batches(np.flatnonzero(graph.is_drivable & ~has_evidence)):
         lines = graph.lines.build_geometries(batch)
         has_evidence[batch] = footprints.has_footprint_within(lines, EVIDENCE_DISTANCE_M)
     return has_evidence

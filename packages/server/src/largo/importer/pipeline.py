@@ -1,6 +1,8 @@
 """Builds a road network from OSM extracts and elevation rasters."""
 
-from collections.abc import Sequence
+import gc
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -33,6 +35,17 @@ class ImportResult:
     summary: ImportSummary
 
 
+@contextmanager
+def _suspend_garbage_collection() -> Iterator[None]:
+    """An import keeps millions of acyclic objects, which the collector would scan repeatedly."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_suspend_garbage_collection()
 def import_network(
     extract_paths: Sequence[Path],
     elevation_paths: Sequence[Path] = (),

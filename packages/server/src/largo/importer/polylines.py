@@ -11,12 +11,15 @@ from largo.arrays import FloatArray, IntArray
 from largo.road_graph.ranges import compute_offsets, expand_ranges
 
 _GAP_BETWEEN_LINES_M = 1.0
+# Bounds the memory for the geometries and walls of one batch.
 _BATCH_SIZE = 5_000
+_BATCH_CELL_SIZE_M = 1_000.0
 
 
-def split_into_batches(lines: IntArray) -> list[IntArray]:
-    """Split line indices so that the memory for their geometries and walls stays bounded."""
-    return [lines[start : start + _BATCH_SIZE] for start in range(0, len(lines), _BATCH_SIZE)]
+def split_into_batches(indices: IntArray, points: FloatArray) -> list[IntArray]:
+    """Split indices of points into batches of neighbours, which share their nearby footprints."""
+    ordered = indices[np.lexsort(points[indices].T // _BATCH_CELL_SIZE_M)]
+    return [ordered[start : start + _BATCH_SIZE] for start in range(0, len(ordered), _BATCH_SIZE)]
 
 
 class Samples(NamedTuple):
@@ -53,8 +56,9 @@ class Polylines:
 
     def interpolate_points(self, line: IntArray, distance_m: FloatArray) -> FloatArray:
         chainages_m = self.get_chainages_m(line, distance_m)
-        axes = [np.interp(chainages_m, self.chainages_m, axis) for axis in self.points.T]
-        return np.column_stack(axes)
+        # As complex numbers, both axes share one binary search.
+        points = np.interp(chainages_m, self.chainages_m, self.points.view(complex).ravel())
+        return np.column_stack([points.real, points.imag])
 
     def compute_midpoints(self, line: IntArray) -> FloatArray:
         return self.interpolate_points(line, self.lengths_m[line] / 2)
@@ -78,6 +82,9 @@ class Polylines:
         """Return a Shapely LineString for each index in lines."""
         indices, vertices = expand_ranges(self.offsets[lines], self.offsets[lines + 1])
         return np.asarray(shapely.linestrings(self.points[vertices], indices=indices))
+
+    def split_into_batches(self, lines: IntArray) -> list[IntArray]:
+        return split_into_batches(lines, self.points[self.offsets[:-1]])
 
     def find_in_box(self, west: float, south: float, east: float, north: float) -> IntArray:
         """Return the lines whose bounding box intersects the box."""

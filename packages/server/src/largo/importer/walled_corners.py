@@ -27,7 +27,7 @@ def split_at_walled_corners(graph: SegmentGraph, footprints: FootprintIndex) -> 
     is_isolated = np.minimum(steps_m, np.roll(steps_m, -1)) >= TURN_CHORD_M
     is_street = (graph.is_drivable & ~graph.is_off_ground)[vertices.line]
     is_corner = is_street & (turns_deg >= MIN_TURN_DEG) & (is_apex | is_isolated)
-    for batch in split_into_batches(np.flatnonzero(is_corner)):
+    for batch in split_into_batches(np.flatnonzero(is_corner), graph.lines.points):
         points = np.asarray(shapely.points(graph.lines.points[batch]))
         is_corner[batch] = footprints.has_footprint_within(points, MAX_WALL_DISTANCE_M)
     return graph.split_segments(

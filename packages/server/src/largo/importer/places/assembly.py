@@ -1,11 +1,13 @@
 """Turns the features of OSM extracts into one place per name, kind and town."""
 
+import math
 from collections import defaultdict
 from collections.abc import Sequence
 from itertools import compress
 
 import numpy as np
-from scipy.cluster.hierarchy import fclusterdata
+from scipy.cluster.hierarchy import fcluster, single
+from scipy.spatial.distance import pdist
 
 from largo.arrays import FloatArray
 from largo.importer.extract import Extract, Feature
@@ -53,9 +55,12 @@ def _project_features(features: list[Feature]) -> FloatArray:
 def _split_into_clusters(
     indices: list[int], points: FloatArray, distance_m: float
 ) -> list[list[int]]:
-    if len(indices) == 1 or np.hypot(*np.ptp(points[indices], axis=0)) <= distance_m:
+    if len(indices) == 1:
         return [indices]
-    labels = fclusterdata(points[indices], distance_m, criterion="distance", method="single")
+    first_point, *other_points = points[indices].tolist()
+    if all(math.dist(first_point, point) <= distance_m for point in other_points):
+        return [indices]
+    labels = fcluster(single(pdist(points[indices])), distance_m, criterion="distance")
     return [list(compress(indices, labels == label)) for label in np.unique(labels)]
 
 

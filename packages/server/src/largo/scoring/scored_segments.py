@@ -36,7 +36,7 @@ def build_scored_segments(
     spans: dict[str, IntArray] = {
         "from_idx": match.vertex_indices[:-1],
         "to_idx": match.vertex_indices[1:],
-        "length_m": np.diff(np.rint(match.distances_m).astype(np.int64)),
+        "length_m": np.diff(np.rint(match.distances_m)).astype(np.int64),
     }
     columns = _describe_edges(context, vehicle, preferences, match.edges[is_matched])
     columns |= {name: values[is_matched].tolist() for name, values in spans.items()}

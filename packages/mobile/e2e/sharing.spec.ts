@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { settingsRecord } from '../src/services/storage/settingsRecord';
 import { reportsRecord } from '../src/services/storage/sharingRecords';
 import { expect, test } from './support/fixtures';
-import { getGuidanceButton, startGuidance } from './support/guidanceSteps';
+import {
+  driveToArrival,
+  driveUntilPrompt,
+  getGuidanceButton,
+  leaveRoute,
+  startGuidance,
+} from './support/guidanceSteps';
 import { submitReport } from './support/reportSteps';
 import { openSettings } from './support/settingsSteps';
 import { submitCustomVehicle } from './support/vehicleSteps';
@@ -46,13 +52,18 @@ test('a journey with sharing off sends no installId and no vehicle name', async 
   page,
   suggestions,
 }) => {
+  test.slow();
   const vehicleName = 'Rosalinda';
   const getTraffic = recordTraffic(page);
   await app.launch();
   await submitCustomVehicle(app, { name: vehicleName });
   await expect.poll(getTraffic).toContain('/api/roads');
   await startGuidance(app, suggestions.destinations[0].label);
-  await getGuidanceButton(app, 'End').click();
+  await driveUntilPrompt(app, 2);
+  await Promise.all([page.waitForResponse('**/score'), leaveRoute(app)]);
+  await expect(page.getByText('Rerouting')).toBeHidden();
+  await driveToArrival(app);
+  await getGuidanceButton(app, 'Done').click();
   await app.launch();
   await openSettings(app);
 

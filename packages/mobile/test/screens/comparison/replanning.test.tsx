@@ -5,6 +5,7 @@ import {
   buildCoverage,
   buildLocationFix,
   buildPoint,
+  buildRoutePlan,
 } from '../../support/builders';
 import {
   createPlanningServices,
@@ -41,6 +42,25 @@ it("offers none of the previous vehicle's routes while it replans", async () => 
   ).toBeOnTheScreen();
   expect(queryStartButtons()).toHaveLength(0);
   expect(services.getMapProps().lines).toEqual([]);
+});
+
+it('ignores a slow reply for the previous vehicle', async () => {
+  const replyDelayMs = 5000;
+  const services = createPlanningServices();
+  services.routeSource.planRoutes
+    .mockReturnValueOnce(
+      new Promise(resolve =>
+        setTimeout(() => resolve(buildRoutePlan()), replyDelayMs)
+      )
+    )
+    .mockReturnValue(new Promise(() => {}));
+  await openComparison(services);
+  await switchToMotorhome();
+
+  await advanceTime(replyDelayMs);
+
+  expect(services.routeScorer.scoreRoutes).toHaveBeenCalledTimes(1);
+  expect(queryStartButtons()).toHaveLength(0);
 });
 
 it('replans once for several changed preferences', async () => {

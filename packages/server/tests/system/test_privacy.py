@@ -54,6 +54,10 @@ def test_no_redis_key_holds_an_install_id_or_an_address(deployment, install_id):
         assert redis_client.keys("*127.0.0.1*") == []
 
 
+def test_reply_may_not_be_cached(client):
+    assert client.post("/routes", json=ROUTES_BODY).headers["Cache-Control"] == "no-store"
+
+
 def test_logs_hold_no_position_search_text_address_or_install_id(deployment, client, install_id):
     request_route_score(client)
     client.post("/roads", json=ROADS_BODY)

@@ -34,7 +34,8 @@ export function updateManeuverPrompts(
   const cursor = skipPassedManeuvers(route, previousCursor, alongM);
   const { maneuverIndex } = cursor;
   const maneuver = route.maneuvers.at(maneuverIndex);
-  if (!maneuver || alongM < route.maneuvers[maneuverIndex - 1].alongM) {
+  const previousManeuver = route.maneuvers[maneuverIndex - 1];
+  if (!maneuver || alongM < previousManeuver.alongM) {
     return { cursor, prompts: [] };
   }
   const distanceM = maneuver.alongM - alongM;
@@ -44,6 +45,10 @@ export function updateManeuverPrompts(
   }
   if (stage === 'final') {
     return buildFinalUpdate(maneuver, maneuverIndex, speedMps);
+  }
+  // On a roundabout, only a final prompt is too urgent to wait for the exit.
+  if (alongM < previousManeuver.exitM) {
+    return { cursor, prompts: [] };
   }
   const prompt: Prompt =
     stage === 'continue'

@@ -26,8 +26,10 @@ export function advanceManeuverIndex(
     getReliableHeadingDeg(fix) === null
       ? EXIT_DISTANCE_WITHOUT_HEADING_M
       : EXIT_DISTANCE_M;
-  const nextIndex = findNextManeuverIndex(route, alongM - exitDistanceM);
-  return Math.max(maneuverIndex, nextIndex);
+  const passedM = alongM - exitDistanceM;
+  const nextIndex = findNextManeuverIndex(route, passedM);
+  const hasExited = passedM >= route.maneuvers[nextIndex - 1].exitM;
+  return Math.max(maneuverIndex, hasExited ? nextIndex : nextIndex - 1);
 }
 
 /** The mean speed that the router expects on the step at `alongM`. */

@@ -1,5 +1,9 @@
 import type { LineRange } from '../geo';
-import { findSegment, type GuidanceRoute } from './guidanceRoute';
+import {
+  findSegment,
+  type GuidanceRoute,
+  type RouteSegment,
+} from './guidanceRoute';
 import type { GuidanceState } from './guidanceState';
 import { findActiveHazard } from './hazardPrompts';
 import { findNextManeuverIndex } from './maneuvers';
@@ -11,10 +15,13 @@ const MAX_TURN_DISTANCE_M = 500;
 /** Refusing one stretch of a long road leaves the rest of it usable. */
 const MAX_AVOIDED_LENGTH_M = 300;
 
-export interface AvoidableRoad extends LineRange {
-  relation: 'ahead' | 'nextTurn' | 'hazard';
+export interface AvoidedRoad {
   streetName: string | null;
   segmentIds: string[];
+}
+
+export interface AvoidableRoad extends AvoidedRoad, LineRange {
+  relation: 'ahead' | 'nextTurn' | 'hazard';
 }
 
 /**
@@ -31,7 +38,7 @@ export function findAvoidableRoads(state: GuidanceState): AvoidableRoad[] {
     roads.push(buildRoad(route, 'ahead', alongM + LOOK_AHEAD_M));
   }
   if (hasTurn && turn.alongM - alongM <= MAX_TURN_DISTANCE_M) {
-    roads.push(buildRoad(route, 'nextTurn', turn.alongM));
+    roads.push(buildRoad(route, 'nextTurn', turn.exitM));
   }
   const hazard = findActiveHazard(
     route.hazardSections,
@@ -47,6 +54,29 @@ export function findAvoidableRoads(state: GuidanceState): AvoidableRoad[] {
       : [...roads, buildRoad(route, 'hazard', hazard.fromM)];
   }
   return roads;
+}
+
+/**
+ * The avoided segments that `route` enters. Those at its start do not count,
+ * because a new route may have to leave the avoided road first.
+ */
+export function findAvoidedRoad(
+  { segments }: GuidanceRoute,
+  avoidedSegmentIds: string[]
+): AvoidedRoad | null {
+  const isAvoided = ({ segmentId }: RouteSegment) =>
+    avoidedSegmentIds.includes(segmentId);
+  const enteredSegments = segments
+    .slice(segments.findIndex(segment => !isAvoided(segment)))
+    .filter(isAvoided);
+  return enteredSegments.length > 0 ? toAvoidedRoad(enteredSegments) : null;
+}
+
+function toAvoidedRoad(segments: RouteSegment[]): AvoidedRoad {
+  return {
+    streetName: segments[0].streetName,
+    segmentIds: segments.map(({ segmentId }) => segmentId),
+  };
 }
 
 /** The segments from `startM` until the street's name changes or a turn. */
@@ -66,9 +96,8 @@ function buildRoad(
     segments.push(next);
   }
   return {
+    ...toAvoidedRoad(segments),
     relation,
-    streetName: first.streetName,
-    segmentIds: segments.map(segment => segment.segmentId),
     fromM: first.fromM,
     toM: segments[segments.length - 1].toM,
   };

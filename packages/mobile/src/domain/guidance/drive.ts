@@ -1,15 +1,17 @@
 // The transitions of a whole drive: guidance along one route after another.
 import type { LocationFix } from '../locationFix';
 import type { Trip } from '../trip';
-import type { AvoidableRoad } from './avoidableRoads';
+import { findAvoidedRoad, type AvoidedRoad } from './avoidableRoads';
 import {
   createGuidanceState,
   updateGuidance,
   type GuidanceState,
 } from './guidanceState';
 import { replaceRoute, type Itinerary, type ItineraryRoute } from './itinerary';
+import { createManeuverCursor } from './maneuverPrompts';
 import type { Prompt } from './prompt';
 import {
+  createReroute,
   filterPromptsDuringReroute,
   getNewRoutePrompts,
   needsNewRoute,
@@ -30,9 +32,11 @@ export interface DriveUpdate {
   prompts: Prompt[];
 }
 
+/** A trip that was interrupted while avoiding a road still needs a new route. */
 export function createDrive(trip: Trip, itinerary: Itinerary): Drive {
   const guidance = createGuidanceState(itinerary.route.candidate);
-  return { trip, itinerary, guidance, reroute: null };
+  const road = findAvoidedRoad(guidance.route, itinerary.avoidedSegmentIds);
+  return { trip, itinerary, guidance, reroute: road && createReroute(road) };
 }
 
 export function applyFix(drive: Drive, fix: LocationFix): DriveUpdate {
@@ -47,7 +51,7 @@ export function applyFix(drive: Drive, fix: LocationFix): DriveUpdate {
 
 /** Marks a request as pending. Only the first of a reroute is announced. */
 export function startRouteRequest(drive: Drive): DriveUpdate {
-  const reroute = { avoidedRoad: null, failure: null, ...drive.reroute };
+  const reroute = drive.reroute ?? createReroute(null);
   return {
     drive: { ...drive, reroute: { ...reroute, isPending: true } },
     prompts: reroute.failure ? [] : [{ kind: 'rerouting' }],
@@ -87,7 +91,7 @@ export function applyNewRoute(
 }
 
 /** Excludes `road` for the rest of the trip. */
-export function avoidRoad(drive: Drive, road: AvoidableRoad): Drive {
+export function avoidRoad(drive: Drive, road: AvoidedRoad): Drive {
   const { itinerary } = drive;
   const segmentIds = new Set([
     ...itinerary.avoidedSegmentIds,
@@ -96,26 +100,29 @@ export function avoidRoad(drive: Drive, road: AvoidableRoad): Drive {
   return {
     ...drive,
     itinerary: { ...itinerary, avoidedSegmentIds: [...segmentIds] },
-    reroute: { avoidedRoad: road, failure: null, isPending: false },
+    reroute: createReroute(road),
   };
 }
 
 /** Reverses `avoidRoad` while there is no new route yet. */
 export function keepRoute(drive: Drive): Drive {
-  const { itinerary, reroute } = drive;
+  const { itinerary, guidance, reroute } = drive;
   const avoidedSegmentIds = itinerary.avoidedSegmentIds.filter(
     segmentId => !reroute?.avoidedRoad?.segmentIds.includes(segmentId)
   );
+  // The next turn's prompts were dropped during the reroute.
+  const maneuverCursor = createManeuverCursor(guidance.maneuverIndex);
   return {
     ...drive,
     itinerary: { ...itinerary, avoidedSegmentIds },
+    guidance: { ...guidance, maneuverCursor },
     reroute: null,
   };
 }
 
 /** Gives up on joining the route, so that a new one is needed. */
 export function leaveRoute(drive: Drive): Drive {
-  const tracking = { status: 'offRoute', exitM: 0 } as const;
+  const tracking = { status: 'offRoute', lastAlongM: 0 } as const;
   return { ...drive, guidance: { ...drive.guidance, tracking } };
 }
 

@@ -1,4 +1,4 @@
-import type { AvoidableRoad } from './avoidableRoads';
+import type { AvoidedRoad } from './avoidableRoads';
 import type { GuidanceState } from './guidanceState';
 import { getWalk, type Itinerary } from './itinerary';
 import type { Prompt } from './prompt';
@@ -12,19 +12,28 @@ export type RerouteFailure = 'unreachable' | 'noRoute';
 /** A need for a new route, from the first request until it is met or lapses. */
 export interface Reroute {
   /** The road that the driver refused. Null when the driver left the route. */
-  avoidedRoad: AvoidableRoad | null;
+  avoidedRoad: AvoidedRoad | null;
   isPending: boolean;
   /** The outcome of the last request. It stays set during a retry. */
   failure: RerouteFailure | null;
 }
 
+export function createReroute(avoidedRoad: AvoidedRoad | null): Reroute {
+  return { avoidedRoad, isPending: false, failure: null };
+}
+
 /** False once the driver is back on the route, and past any refused road. */
 export function needsNewRoute(
-  { tracking, hasArrived }: GuidanceState,
+  { route, tracking, hasArrived }: GuidanceState,
   reroute: Reroute | null
 ): boolean {
+  const avoidedIds = reroute?.avoidedRoad?.segmentIds;
+  const alongM = getAlongM(tracking);
   const isAvoidedRoadAhead =
-    !!reroute?.avoidedRoad && getAlongM(tracking) < reroute.avoidedRoad.toM;
+    avoidedIds !== undefined &&
+    route.segments.some(
+      ({ segmentId, toM }) => toM > alongM && avoidedIds.includes(segmentId)
+    );
   return !hasArrived && (tracking.status === 'offRoute' || isAvoidedRoadAhead);
 }
 

@@ -35,7 +35,7 @@ interface OnRouteTracking {
 interface OffRouteTracking {
   status: 'offRoute';
   /** Where the vehicle left the route. */
-  exitM: number;
+  lastAlongM: number;
 }
 
 /** The vehicle's relation to the route. */
@@ -63,7 +63,9 @@ export function updateTracking(
     case 'onRoute':
       return updateOnRoute(tracking, input);
     case 'offRoute':
-      return enterRoute(input, tracking.exitM, ENTRY_DISTANCE_M) ?? tracking;
+      return (
+        enterRoute(input, tracking.lastAlongM, ENTRY_DISTANCE_M) ?? tracking
+      );
   }
 }
 
@@ -75,7 +77,7 @@ export function getAlongM(tracking: Tracking): number {
     case 'onRoute':
       return tracking.progress.alongM;
     case 'offRoute':
-      return tracking.exitM;
+      return tracking.lastAlongM;
   }
 }
 
@@ -151,7 +153,7 @@ function recordDeviation(
 ): Tracking {
   const deviation = extendDeviation(tracking.deviation, fix);
   return isDeviationConfirmed(deviation)
-    ? { status: 'offRoute', exitM: getAlongM(tracking) }
+    ? { status: 'offRoute', lastAlongM: getAlongM(tracking) }
     : { ...tracking, deviation };
 }
 

@@ -22,7 +22,9 @@ export function detectArrival(
   const remainingM = line.lengthM - getAlongM(tracking);
   const directM = getDistanceM(toLngLat(fix), getPointAt(line, line.lengthM));
   if (tracking.status === 'offRoute') {
-    return Math.max(remainingM, directM) <= PARKING_DISTANCE_M;
+    const isParking = Math.max(remainingM, directM) <= PARKING_DISTANCE_M;
+    // With no new route, the driver may reach the end by other roads.
+    return isParking || (isStationary(fix) && directM <= ARRIVAL_DISTANCE_M);
   }
   const { ambiguousSinceMs = Infinity } = tracking;
   const isLongAmbiguousStop =

@@ -117,7 +117,6 @@ export class GuidanceController {
   private handleFix(fix: LocationFix): void {
     const { tripLog } = this.dependencies;
     if (this.snapshot.guidance.hasArrived) {
-      this.stop();
       return;
     }
     this.snapshot = { ...this.snapshot, locationError: null };

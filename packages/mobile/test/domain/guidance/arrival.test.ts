@@ -44,6 +44,16 @@ it('arrives on turning in to park just before the end', () => {
   expect(state.hasArrived).toBe(true);
 });
 
+it('arrives on stopping at the end after coming by other roads', () => {
+  const { state } = replayDrive(
+    route,
+    driveAlong('0,0 0,100 200,100 200,600 0,600 0,510'),
+    standAt('0,510')
+  );
+
+  expect(state.hasArrived).toBe(true);
+});
+
 it('arrives when the signal returns at the destination', () => {
   const { state } = replayDrive(
     route,

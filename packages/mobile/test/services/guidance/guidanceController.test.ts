@@ -69,6 +69,15 @@ it('releases location and the background runtime on arrival', async () => {
   expect(services.guidanceRuntime.stop).toHaveBeenCalledTimes(1);
 });
 
+it('keeps the background runtime while the arrival prompt plays', async () => {
+  const { services } = await startController();
+  services.speaker.speak.mockReturnValue(new Promise(() => {}));
+
+  await emitTraces(services, driveAlong('400,500 500,500'));
+
+  expect(services.guidanceRuntime.stop).not.toHaveBeenCalled();
+});
+
 it('keeps no route on the phone after the trip', async () => {
   const { services } = await startController();
 

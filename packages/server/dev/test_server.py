@@ -1,5 +1,6 @@
 """Runs the API and a worker on a temporary sample database, until SIGTERM or SIGINT."""
 
+import logging
 import os
 import signal
 import subprocess
@@ -18,6 +19,8 @@ from largo.settings import Settings
 def run_test_server(port: int = 4174) -> None:
     # KeyboardInterrupt unwinds the blocks below, which drops the database.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
+    # Request lines would bury the results of the tests.
+    logging.disable(logging.INFO)
     with (
         exit_on_error(),
         create_temporary_database(Settings().database_url) as database_url,

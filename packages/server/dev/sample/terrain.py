@@ -4,7 +4,6 @@ from pathlib import Path
 
 import numpy as np
 import rasterio
-from rasterio.transform import from_origin
 
 from dev.sample.town_frame import TownFrame
 
@@ -31,7 +30,7 @@ def write_terrain(frame: TownFrame, path: Path) -> Path:
         count=1,
         dtype="float32",
         crs=frame.document.projection.crs,
-        transform=from_origin(west, north, PIXEL_SIZE_M, PIXEL_SIZE_M),
+        transform=rasterio.Affine(PIXEL_SIZE_M, 0, west, 0, -PIXEL_SIZE_M, north),
     ) as raster:
         raster.write(elevations_m, 1)
     return path

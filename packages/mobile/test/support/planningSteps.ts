@@ -42,7 +42,7 @@ export const MAIN_ROUTE = buildScoredRoute({
 });
 export const THREE_ROUTES = [FASTEST_ROUTE, COMFORT_ROUTE, MAIN_ROUTE];
 
-export function mockRoutes(
+function mockRoutes(
   services: FakeServices,
   routes: ScoredRoute[],
   planFields?: Partial<RoutePlan>

@@ -56,6 +56,7 @@ export function buildStep(fields?: Partial<Step>): Step {
     geometryIdx: 0,
     streetName: 'Via Roma',
     exitNumber: null,
+    exitIdxOffset: 0,
     ...fields,
   };
 }

@@ -1,3 +1,4 @@
+import { getDistanceM, toLngLat } from '../geo';
 import type { LocationFix } from '../locationFix';
 import { SIGNAL_TIMEOUT_MS } from './fixQuality';
 import type { GuidanceRoute } from './guidanceRoute';
@@ -8,6 +9,9 @@ const ACCURACY_TOLERANCE_FACTOR = 2;
 const TUNNEL_TOLERANCE_M = 200;
 /** The last fix before a tunnel can be this far short of the portal. */
 const TUNNEL_APPROACH_M = 30;
+/** How far the vehicle may move, as in a car park, before it must join. */
+export const DEPARTURE_RADIUS_M = 100;
+const CAR_PARK_SPEED_MPS = 5.5;
 
 /** An unbroken run of fixes that do not match the route. */
 export interface Deviation {
@@ -27,6 +31,19 @@ export function getToleranceM(
   return isInTunnel
     ? TUNNEL_TOLERANCE_M
     : Math.max(OFF_ROUTE_DISTANCE_M, ACCURACY_TOLERANCE_FACTOR * fix.accuracyM);
+}
+
+/** A car park beside the route can lead away from it before it leads out. */
+export function isLeavingCarPark(
+  { line }: GuidanceRoute,
+  alongM: number,
+  fix: LocationFix
+): boolean {
+  return (
+    alongM <= DEPARTURE_RADIUS_M &&
+    getDistanceM(line.points[0], toLngLat(fix)) <= DEPARTURE_RADIUS_M &&
+    (fix.speedMps ?? 0) <= CAR_PARK_SPEED_MPS
+  );
 }
 
 /** Time without a signal is no evidence, so it restarts the deviation. */

@@ -31,7 +31,7 @@ export function buildGuidanceRoute(candidate: CandidateRoute): GuidanceRoute {
   const hazards = candidate.hazards.map(hazard => addRange(hazard, line));
   return {
     line,
-    maneuvers: buildManeuvers(candidate.steps, line, segments),
+    maneuvers: buildManeuvers(candidate.steps, line),
     segments,
     hazardSections: mergeHazards(hazards),
     tunnels: findTunnels(segments),
@@ -59,40 +59,17 @@ function addRange<Item extends { fromIdx: number; toIdx: number }>(
 
 function buildManeuvers(
   steps: Step[],
-  { distancesM }: MeasuredLine,
-  segments: RouteSegment[]
+  { distancesM }: MeasuredLine
 ): Maneuver[] {
   const maneuvers: Maneuver[] = [];
   let remainingS = steps.reduce((sum, step) => sum + step.durationS, 0);
-  for (const [index, step] of steps.entries()) {
+  for (const step of steps) {
     const alongM = distancesM[step.geometryIdx];
-    const exitM = distancesM[findExitIdx(step, steps[index + 1], segments)];
+    const exitM = distancesM[step.geometryIdx + step.exitIdxOffset];
     maneuvers.push({ ...step, alongM, exitM, remainingS });
     remainingS -= step.durationS;
   }
   return maneuvers;
-}
-
-/**
- * A roundabout has at least one segment per counted exit. After those, the exit
- * road is the first segment with the step's street name.
- */
-function findExitIdx(
-  step: Step,
-  nextStep: Step,
-  segments: RouteSegment[]
-): number {
-  if (step.exitNumber === null) {
-    return step.geometryIdx;
-  }
-  const exitSegment = segments
-    .filter(
-      ({ fromIdx }) =>
-        step.geometryIdx <= fromIdx && fromIdx < nextStep.geometryIdx
-    )
-    .slice(step.exitNumber)
-    .find(({ streetName }) => streetName === step.streetName);
-  return exitSegment?.fromIdx ?? step.geometryIdx;
 }
 
 function findTunnels(segments: RouteSegment[]): LineRange[] {

@@ -21,6 +21,7 @@ const MAX_DEPARTURE_PROMPT_M = 100;
 
 export interface GuidanceState {
   route: GuidanceRoute;
+  isReroute: boolean;
   /** The last usable fix. */
   fix: LocationFix | null;
   course: Course | null;
@@ -44,6 +45,7 @@ export function createGuidanceState(
 ): GuidanceState {
   return {
     route: buildGuidanceRoute(candidate),
+    isReroute: course !== null,
     fix: null,
     course,
     tracking: INITIAL_TRACKING,
@@ -62,9 +64,9 @@ export function updateGuidance(
   if (previous.hasArrived || !isUsableFix(fix, previous.fix)) {
     return { state: previous, prompts: [] };
   }
-  const { route } = previous;
+  const { route, isReroute } = previous;
   const course = updateCourse(previous.course, fix);
-  const input = { route, fix, courseDeg: course.headingDeg };
+  const input = { route, isReroute, fix, courseDeg: course.headingDeg };
   const tracking = updateTracking(previous.tracking, input);
   const state = { ...previous, fix, course, tracking };
   if (detectArrival(route, tracking, fix)) {

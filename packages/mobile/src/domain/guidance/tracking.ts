@@ -2,9 +2,11 @@ import type { LngLat } from '../apiTypes';
 import { getDistanceM, toLngLat } from '../geo';
 import type { LocationFix } from '../locationFix';
 import {
+  DEPARTURE_RADIUS_M,
   extendDeviation,
   getToleranceM,
   isDeviationConfirmed,
+  isLeavingCarPark,
   type Deviation,
 } from './deviation';
 import { isTooSlowForHeading, SIGNAL_TIMEOUT_MS } from './fixQuality';
@@ -13,8 +15,6 @@ import { getPlannedSpeedMps } from './maneuvers';
 import { advanceProgress, startProgress, type Progress } from './progress';
 import { ENTRY_DISTANCE_M, findRouteEntryM } from './routeEntry';
 
-/** How far the vehicle may move, as in a car park, before it must join. */
-const DEPARTURE_RADIUS_M = 100;
 const MAX_DEFERRAL_MS = 8_000;
 
 interface JoiningTracking {
@@ -43,6 +43,8 @@ export type Tracking = JoiningTracking | OnRouteTracking | OffRouteTracking;
 
 export interface TrackingInput {
   route: GuidanceRoute;
+  /** A reroute starts on the road, never in a car park. */
+  isReroute: boolean;
   fix: LocationFix;
   courseDeg: number | null;
 }
@@ -123,6 +125,9 @@ function updateOnRoute(
   }
   if (progress !== 'unmatched') {
     return { status: 'onRoute', progress, deviation: null };
+  }
+  if (!input.isReroute && isLeavingCarPark(route, alongM, fix)) {
+    return { ...tracking, deviation: null };
   }
   const deviated = recordDeviation(tracking, fix);
   if (deviated.status !== 'offRoute') {

@@ -38,6 +38,7 @@ function trimSteps(
     combinedInstruction: null,
     maneuverType: 'depart',
     exitNumber: null,
+    exitIdxOffset: 0,
     location: geometry[startIdx],
     geometryIdx: startIdx,
     distanceM: Math.round(step.distanceM * remainingShare),

@@ -171,6 +171,31 @@ describe('other parts of the route', () => {
   });
 });
 
+describe('from a parking space beside the route', () => {
+  const parked = standAt('10,0', 5);
+
+  it('allows a slow loop through the car park', () => {
+    const loop = driveAlong('10,0 80,0 80,50 0,50 0,200', { speedMps: 3 });
+
+    const drive = replayDrive(straight, parked, loop);
+
+    expect(drive.wasOffRoute).toBe(false);
+    expect(drive.alongM).toBeCloseTo(200, -1);
+  });
+
+  it('is off route more than 100 m from the start', () => {
+    const away = driveAlong('10,0 130,0', { speedMps: 3 });
+
+    expect(replayDrive(straight, parked, away).wasOffRoute).toBe(true);
+  });
+
+  it('is off route at street speed', () => {
+    const away = driveAlong('10,0 99,0', { speedMps: 8 });
+
+    expect(replayDrive(straight, parked, away).wasOffRoute).toBe(true);
+  });
+});
+
 describe('before the route is joined', () => {
   it('waits in a car park 60 m from the route', () => {
     const drive = replayDrive(

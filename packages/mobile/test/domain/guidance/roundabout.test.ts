@@ -11,7 +11,12 @@ const PATH_TO_EXIT_ROAD = '0,0 0,100 30,130 0,160 0,190';
 
 const route = buildRoute('0,0 0,100 30,130 0,160 0,380 -200,380', {
   turns: {
-    1: { maneuverType: 'roundabout', exitNumber: 2, streetName: 'Via Bivona' },
+    1: {
+      maneuverType: 'roundabout',
+      exitNumber: 2,
+      exitIdxOffset: 2,
+      streetName: 'Via Bivona',
+    },
     4: LEFT_TURN,
   },
 });

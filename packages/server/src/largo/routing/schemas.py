@@ -72,6 +72,8 @@ class Step(ApiModel):
     geometry_idx: int
     street_name: str | None
     exit_number: int | None
+    exit_idx_offset: int
+    """Added to `geometryIdx`, the point where a roundabout is left. 0 for other maneuvers."""
 
 
 # A route has hundreds, and a dataclass is built several times faster than a model.

@@ -2,7 +2,7 @@ import pytest
 
 from dev.osm_document import OsmDocument
 from tests.builders import add_road
-from tests.routing.steps.paths import list_instructions
+from tests.routing.steps.paths import build_steps_along, list_instructions
 
 # Anticlockwise from the south.
 RING = [(0, -20), (14, -14), (20, 0), (14, 14), (0, 20), (-14, 14), (-20, 0), (-14, -14), (0, -20)]
@@ -45,6 +45,12 @@ def test_exits_that_share_a_node_have_distinct_numbers(document):
     instructions = list_instructions(document, SOUTH_TO_NORTH)
 
     assert instructions == ["At the roundabout, take the second exit onto Via Etna"]
+
+
+def test_exit_offset_spans_the_driven_part_of_the_ring(document):
+    step = build_steps_along(document, SOUTH_TO_NORTH)[1]
+
+    assert step.exit_idx_offset == RING.index((0, 20))
 
 
 def test_route_that_ends_on_ring_has_no_exit_number(document):

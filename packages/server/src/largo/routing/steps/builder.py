@@ -57,6 +57,7 @@ def build_steps(graph: RoadGraph, path: RoutePath, language: Language) -> list[S
                 geometry_idx=geometry_indices[index],
                 street_name=point.street_name,
                 exit_number=point.exit_number,
+                exit_idx_offset=point.exit_idx_offset,
             )
         )
     return steps

@@ -36,6 +36,8 @@ class ManeuverPoint:
     street_name: str | None = None
     previous_street_name: str | None = None
     exit_number: int | None = None
+    # The number of vertices from the entry of a roundabout to its exit.
+    exit_idx_offset: int = 0
 
 
 def find_maneuver_points(graph: RoadGraph, path: RoutePath) -> list[ManeuverPoint]:
@@ -58,6 +60,8 @@ def find_maneuver_points(graph: RoadGraph, path: RoutePath) -> list[ManeuverPoin
         )
         if point.maneuver is Maneuver.ROUNDABOUT:
             junction, point.exit_number = roundabout_exits.get(junction, (junction, None))
+            entry_idx, exit_idx = path.vertex_indices[[edge_index, junction + 1]].tolist()
+            point.exit_idx_offset = exit_idx - entry_idx
         point.street_name = _find_street_name(street_names, distances_m, junction + 1, end_index)
         merged_point = _merge_points(points[-1], point)
         if merged_point:

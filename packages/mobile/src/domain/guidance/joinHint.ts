@@ -11,7 +11,7 @@ export function getJoinHint({
   route,
   fix,
   courseDeg,
-}: TrackingInput): JoinHint {
+}: Omit<TrackingInput, 'isReroute'>): JoinHint {
   const nearest = projectOntoLine(route.line, toLngLat(fix));
   const isFacingBack =
     nearest.lateralM <= ENTRY_DISTANCE_M &&

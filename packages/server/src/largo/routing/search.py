@@ -2,8 +2,6 @@
 
 Searching from both ends pays the costly streets near each end first, and ends at once when either
 end is enclosed. That spares a pass over the whole graph for each vehicle's connectivity.
-
-Numba's cache watches only this file: touch it after changing a compiled function that it imports.
 """
 
 from typing import NamedTuple

@@ -10,11 +10,20 @@ def plan_route(document):
     return route
 
 
-@pytest.mark.parametrize(("width_m", "is_marginal"), [(3.4, False), (2.9, True)])
+@pytest.mark.parametrize(("width_m", "is_marginal"), [(3.4, False), (2.96, True)])
 def test_narrow_road_is_one_hazard_with_its_width(width_m, is_marginal):
     [hazard] = plan_route(build_chain(width=str(width_m))).hazards
 
     assert (hazard.kind, hazard.width_m, hazard.is_marginal) == ("narrow", width_m, is_marginal)
+
+
+def test_marginal_gateway_is_a_hazard_with_its_width():
+    document = build_chain()
+    document.add_node((200, 0), {"barrier": "entrance", "maxwidth:physical": "2.9"})
+
+    [hazard] = plan_route(document).hazards
+
+    assert (hazard.kind, hazard.width_m, hazard.is_marginal) == ("narrow", 2.9, True)
 
 
 def test_hazard_spans_its_road_in_the_geometry():

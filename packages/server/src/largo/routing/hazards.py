@@ -2,12 +2,14 @@
 
 import numpy as np
 
-from largo.arrays import BoolArray, IntArray
+from largo.arrays import BoolArray, FloatArray, IntArray
+from largo.road_graph.network import RestrictionKind
 from largo.routing import costs
 from largo.routing.path import RoutePath
 from largo.routing.router import Router
 from largo.routing.schemas import Hazard, HazardKind
-from largo.scoring.fit import check_segment_widths
+from largo.scoring.fit import Fit
+from largo.scoring.restrictions import list_edge_rules
 from largo.scoring.segment_score import find_reasons
 
 
@@ -15,23 +17,32 @@ def find_hazards(
     router: Router, path: RoutePath, flags: IntArray, turn_kinds: IntArray
 ) -> list[Hazard]:
     """flags has one element per edge of path, and turn_kinds one per turn between them."""
-    segments = path.edges >> 1
-    reasons = find_reasons(router.context, router.vehicle, segments)
-    _, is_marginal = check_segment_widths(router.context, router.vehicle, segments)
+    reasons = find_reasons(router.context, router.vehicle, path.edges >> 1)
+    marginal_widths_m = _find_marginal_widths_m(router, path.edges, flags)
     edges_by_kind: dict[HazardKind, BoolArray] = {
-        "narrow": is_marginal | (flags & costs.CONFINED != 0),
+        "narrow": np.isfinite(marginal_widths_m) | (flags & costs.CONFINED != 0),
         "hairpin": reasons["hairpin"],
         "tight_bend": reasons["tight_bend"] & ~reasons["hairpin"],
         "steep": reasons["steep"],
     }
     hazards = [
-        _describe_run(router, path, kind, run, is_marginal)
+        _describe_run(router, path, kind, run, marginal_widths_m[run])
         for kind, has_hazard in edges_by_kind.items()
         for run in _find_runs(has_hazard)
     ]
     corners = np.flatnonzero(turn_kinds == costs.MARGINAL_TURN) + 1
     hazards += [_describe_corner(router, path, position) for position in corners.tolist()]
     return sorted(hazards, key=lambda hazard: hazard.from_idx)
+
+
+def _find_marginal_widths_m(router: Router, edges: IntArray, flags: IntArray) -> FloatArray:
+    """Return, per edge, the width of the road or gateway that makes it marginal, or infinity."""
+    widths_m = np.full(len(edges), np.inf)
+    if (flags & costs.MARGINAL).any():
+        for position, rule, fit in list_edge_rules(router.context, router.vehicle, edges):
+            if fit is Fit.MARGINAL and rule.kind is RestrictionKind.WIDTH and rule.value:
+                widths_m[position] = min(widths_m[position], rule.value)
+    return widths_m
 
 
 def _find_runs(is_set: BoolArray) -> list[slice]:
@@ -43,14 +54,14 @@ def _find_runs(is_set: BoolArray) -> list[slice]:
 
 
 def _describe_run(
-    router: Router, path: RoutePath, kind: HazardKind, run: slice, is_marginal: BoolArray
+    router: Router, path: RoutePath, kind: HazardKind, run: slice, marginal_widths_m: FloatArray
 ) -> Hazard:
     table, segments = router.graph.segments, path.edges[run] >> 1
     width_m = gradient_percent = None
     if kind == "narrow":
         columns = (table.mapped_width_m, table.clearance_m, table.pinch_width_m)
-        widths_m = np.concatenate([column[segments] for column in columns])
-        width_m = round(float(np.fmin.reduce(widths_m)), 1)
+        widths_m = np.concatenate([marginal_widths_m, *(column[segments] for column in columns)])
+        width_m = round(float(np.fmin.reduce(widths_m)), 2)
     elif kind == "steep":
         gradient_percent = round(float(table.gradient_percent[segments].max()))
     return Hazard(
@@ -60,7 +71,7 @@ def _describe_run(
         street_name=table.street_name[segments[0]],
         width_m=width_m,
         gradient_percent=gradient_percent,
-        is_marginal=kind == "narrow" and bool(is_marginal[run].any()),
+        is_marginal=kind == "narrow" and bool(np.isfinite(marginal_widths_m).any()),
     )
 
 

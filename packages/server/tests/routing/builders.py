@@ -11,7 +11,7 @@ from largo.routing.planner import RoutePlanner
 from largo.routing.schemas import Origin, RoutesRequest
 from largo.routing.search_graph import SearchGraph
 from largo.schemas import Preferences
-from tests.builders import SUV, add_road, build_position
+from tests.builders import SUV, add_building, add_road, build_position
 from tests.scoring.builders import build_context
 
 # The ends of a trip through build_bypass.
@@ -45,6 +45,13 @@ def add_detour(document, north_m, **tags):
     corner_m = north_m - copysign(20, north_m)
     points = [(0, 0), (0, corner_m), (20, north_m), (380, north_m), (400, corner_m), (400, 0)]
     add_road(document, points, tags)
+
+
+def add_pinch(document, east_m):
+    """Narrow a road that runs east through (east_m, 0) to 2.5 m, for a length of 1.4 m."""
+    add_building(document, east_m, 1.25, east_m + 1.4, 15)
+    add_building(document, east_m, -15, east_m + 1.4, -1.25)
+    return document
 
 
 def build_bypass(tags=None, detour_m=300, **keyword_tags):

@@ -110,6 +110,33 @@ def test_driver_on_a_restricted_road_is_led_out_by_the_shortest_way(tags, warnin
     assert response.candidates[0].warnings == [warning]
 
 
+@pytest.mark.parametrize("heading_deg", [None, 90])
+@pytest.mark.parametrize("tags", [{"motor_vehicle": "permit"}, {"width": "2.9"}])
+def test_start_at_the_entrance_of_a_restricted_road_does_not_enter_it(tags, heading_deg):
+    document = build_bypass(tags, detour_m=20_000)
+    add_road(document, [(-200, 0), (-300, 30), (-330, 0), (-300, -30), (-200, 0)], width="12")
+
+    response = plan_routes(document, (0, 0), EAST, MOTORHOME, heading_deg)
+
+    assert [route.warnings for route in response.candidates] == [[]]
+
+
+def test_driver_just_inside_a_closed_zone_does_not_cross_it():
+    document = build_bypass(motor_vehicle="permit", detour_m=5000)
+
+    assert list_all_streets(plan_routes(document, (5, 0))) == [["Short", "Bypass", "East"]]
+
+
+def test_way_out_of_a_marginal_road_does_not_enter_a_closed_zone():
+    document = build_town()
+    add_road(document, [(500, 0), (500, -100), (500, -200)], name="Narrow", width="2.9")
+    add_road(document, [(500, -100), (600, 0)], motor_vehicle="permit", width="9")
+
+    response = plan_routes(document, (500, -150), (500, 250), MOTORHOME)
+
+    assert list_all_streets(response) == [["Narrow", "Column 500"]]
+
+
 def test_driver_on_an_open_street_inside_a_closed_zone_is_led_out():
     document = build_town()
     add_road(document, [(500, 0), (500, -100)], name="Closed", motor_vehicle="permit")
@@ -154,6 +181,14 @@ def test_avoided_street_of_several_segments_is_left_backwards():
     response = plan_routes(document, (380, 0), EAST, heading_deg=90, avoid=avoided_ids)
 
     assert list_all_streets(response) == [["Short", "Bypass", "East"]]
+
+
+def test_start_at_the_entrance_of_an_avoided_road_does_not_enter_it():
+    document = build_bypass(detour_m=20_000)
+
+    response = plan_routes(document, (0, 0), avoid=find_segment_ids(document, "Short"))
+
+    assert list_all_streets(response) == [["Bypass", "East"]]
 
 
 def test_unknown_avoided_ids_are_ignored():

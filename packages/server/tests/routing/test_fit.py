@@ -15,11 +15,21 @@ BYPASS = ["West", "Bypass", "East"]
         ({"width": "1.8"}, CITY_CAR),
         ({"maxwidth:physical": "2.4"}, MOTORHOME),
         ({"maxheight": "3", "tunnel": "yes"}, build_vehicle(height_m=3.5)),
+        ({"maxheight": "11'6\"", "tunnel": "yes"}, build_vehicle(height_m=4)),
         ({"maxweight": "3.5"}, build_vehicle(weight_t=5)),
+        ({"maxweight": "8 st"}, build_vehicle(weight_t=7.5)),
     ],
 )
 def test_no_candidate_uses_a_road_that_does_not_fit(tags, vehicle):
     assert list_all_streets(plan_routes(build_bypass(tags), vehicle=vehicle)) == [BYPASS]
+
+
+@pytest.mark.parametrize("tags", [{"maxheight": "1.90"}, {"barrier": "entrance", "maxwidth": "2"}])
+def test_no_candidate_passes_a_node_that_does_not_fit(tags):
+    document = build_bypass()
+    document.add_node((200, 0), tags)
+
+    assert list_all_streets(plan_routes(document, vehicle=MOTORHOME)) == [BYPASS]
 
 
 def test_no_candidate_passes_an_untagged_gap_between_buildings():

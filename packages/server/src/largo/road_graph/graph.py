@@ -55,11 +55,6 @@ class RoadGraph:
         self.street_ids = _compute_street_ids(segments)
         self._segments_by_way = np.argsort(segments.way_id, kind="stable")
 
-    def get_outgoing_edges(self, junction: int) -> IntArray:
-        """Return every edge that starts at junction, including footways and wrong-way edges."""
-        start, end = self.outgoing_offsets[junction : junction + 2]
-        return self.outgoing_edges[start:end]
-
     def get_edge_vertices(self, edge: int) -> IntArray:
         """Return the microdegree vertices of edge, in the direction of travel."""
         segment = edge >> 1

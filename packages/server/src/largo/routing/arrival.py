@@ -86,9 +86,10 @@ def _build_arrival(
 def _find_approaches(router: Router, targets: Seeds, index: int) -> IntArray:
     """Return the indices of the targets that lie at the same point as targets[index]."""
     edges, fractions = router.table.state_edges[targets.states], targets.fractions
-    if fractions[index] % 1 == 0:
-        junctions = router.graph.edge_end_junction[edges ^ (fractions == 0)]
-        return np.flatnonzero((fractions % 1 == 0) & (junctions == junctions[index]))
-    segment_fractions = np.abs((edges & 1) - fractions).round(9)
+    is_at_junction = (fractions == 0) | (fractions == 1)
+    if is_at_junction[index]:
+        junctions = router.graph.edge_end_junction[np.where(fractions == 0, edges ^ 1, edges)]
+        return np.flatnonzero(is_at_junction & (junctions == junctions[index]))
+    segment_fractions = np.where(edges & 1, 1 - fractions, fractions).round(9)
     is_on_segment = edges >> 1 == edges[index] >> 1
     return np.flatnonzero(is_on_segment & (segment_fractions == segment_fractions[index]))

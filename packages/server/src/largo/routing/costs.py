@@ -21,7 +21,9 @@ CONFINED = 128
 LOCAL_LIMIT = 256
 # A closed driveway, track or pedestrian street, which no driver would take for a through road.
 PRIVATE_WAY = 512
-IMPASSABLE = BLOCKED | BARRIER | AVOIDED
+# Marginal, and no wider than the vehicle at one point. Only the sole way out passes it.
+PINCHED = 1024
+IMPASSABLE = BLOCKED | BARRIER | PINCHED | AVOIDED
 
 # Turn kinds, in the order of the fields of TurnCosts.
 PLAIN_TURN, TIGHT_TURN, U_TURN, CARRIAGEWAY_REVERSAL, MARGINAL_TURN, IMPOSSIBLE_TURN = range(6)

@@ -1,7 +1,6 @@
 """Chooses where a route starts, and how it leaves a closed zone or a marginal road."""
 
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
 
@@ -9,11 +8,11 @@ from largo.arrays import FloatArray
 from largo.road_graph.projection import compute_bearing_changes_deg, compute_bearings_deg
 from largo.road_graph.spatial_index import NearbyPoints
 from largo.routing import costs
-from largo.routing.exits import find_exit
+from largo.routing.exits import EXIT_COST_FACTOR, RESTRICTED, ExitFinder, Start
 from largo.routing.router import Router
 from largo.routing.schemas import MoveReason
 from largo.routing.search import Seeds
-from largo.routing.snapping import ON_ROAD_DISTANCE_M, SNAP_RADII_M
+from largo.routing.snapping import ON_ROAD_DISTANCE_M, SNAP_RADII_M, orient_fraction
 from largo.routing.trip_ends import TripEnd, widen_end
 from largo.routing.turn_table import NO_STATE
 
@@ -25,20 +24,10 @@ TUNNEL_PENALTY_M = 50
 RANK_TOLERANCE_M = 1.0
 # A position is no more accurate than this, so a shorter move of the start is not reported.
 POSITION_TOLERANCE_M = 5.0
-# A route starts against the heading only if driving on leads nowhere.
+# A route starts against the heading only if driving on leads nowhere, or far into a restriction.
 AGAINST_HEADING_COST_S = 3600.0
-
-RESTRICTED = costs.CLOSED | costs.MARGINAL | costs.AVOIDED
-
-
-class Start(NamedTuple):
-    """Fixed first states of a route. There are several only on the way out of an enclave."""
-
-    states: list[int]
-    # The position on the first state.
-    fraction: float
-    # Up to where the search takes over.
-    cost: float
+# A pinch may lie on either side of the driver, so no route starts on its road.
+NO_START_FLAGS = costs.BLOCKED | costs.BARRIER | costs.PINCHED
 
 
 @dataclass(frozen=True)
@@ -55,9 +44,9 @@ def choose_departure(
 ) -> Departure | None:
     """Return the starts on the best-ranked road that the vehicle can drive away from."""
     end: TripEnd | None = origin
-    trapped_states: set[int] = set()
+    exit_finder = ExitFinder(router, router.get_enclave_limit(component))
     while end is not None:
-        if departure := _choose_within_radius(router, end, heading_deg, component, trapped_states):
+        if departure := _choose_within_radius(router, end, heading_deg, component, exit_finder):
             return departure
         end = widen_end(router.search_graph, end)
     return None
@@ -68,9 +57,9 @@ def _choose_within_radius(
     end: TripEnd,
     heading_deg: float | None,
     component: int,
-    trapped_states: set[int],
+    exit_finder: ExitFinder,
 ) -> Departure | None:
-    roads, enclave_limit = end.roads, router.get_enclave_limit(component)
+    roads = end.roads
     mismatches_deg = _measure_heading_mismatches_deg(router, roads, heading_deg)
     ranks_m = _rank_roads_m(router, roads, mismatches_deg, heading_deg is not None)
     rows = ranks_m.argsort(kind="stable")
@@ -81,12 +70,14 @@ def _choose_within_radius(
         if ranks_m[row] > max_rank_m:
             break
         on_road = _list_road_starts(router, roads, row, mismatches_deg[row])
-        on_road = _add_exits(router, on_road, enclave_limit, trapped_states)
+        is_driver_on_road = ranks_m[row] <= ranks_m[rows[0]] + RANK_TOLERANCE_M
+        on_road = exit_finder.add_exits(on_road, may_pass_pinch=is_driver_on_road)
         if on_road and not starts:
             chosen_row, max_rank_m = row, ranks_m[row] + RANK_TOLERANCE_M
         starts += on_road
     if not starts:
         return None
+    starts = exit_finder.select_least_restricted(starts)
     reason = _find_move_reason(router, roads, rows[0], chosen_row)
     return Departure(starts, _build_seeds(starts), roads.distance_m[chosen_row], reason)
 
@@ -122,36 +113,17 @@ def _list_road_starts(
     """Return a start for each passable direction. An avoided road is left backwards."""
     starts = []
     for side, state in enumerate(_get_segment_states(router, roads.segment[row])):
-        if state == NO_STATE or router.profile.flags[state] & (costs.BLOCKED | costs.BARRIER):
+        if state == NO_STATE or router.profile.flags[state] & NO_START_FLAGS:
             continue
         flags = router.profile.flags[state]
         if flags & costs.AVOIDED and mismatches_deg[side] < mismatches_deg[1 - side]:
             continue
-        fraction = float(abs(side - roads.fraction[row]))
+        fraction = orient_fraction(side, roads.fraction[row])
         cost = AGAINST_HEADING_COST_S if mismatches_deg[side] > 90 else 0.0
         if flags & RESTRICTED:
-            cost += costs.PENALTY_FACTOR * (1 - fraction) * float(router.profile.durations_s[state])
+            cost += EXIT_COST_FACTOR * (1 - fraction) * float(router.profile.durations_s[state])
         starts.append(Start([state], fraction, cost))
     return starts
-
-
-def _add_exits(
-    router: Router, starts: list[Start], enclave_limit: int, trapped_states: set[int]
-) -> list[Start]:
-    """Add the shortest ways out of an enclave. Return no start if the vehicle is trapped."""
-    starts = [start for start in starts if start.states[0] not in trapped_states]
-    is_restricted = any(router.profile.flags[start.states[0]] & RESTRICTED for start in starts)
-    onward_counts = (router.count_onward_states(start.states[0]) for start in starts)
-    if not is_restricted and any(count >= enclave_limit for count in onward_counts):
-        return starts
-    exits = []
-    for start in starts:
-        cost, states = find_exit(router, start.states[0], max(enclave_limit, 1), trapped_states)
-        if states:
-            exits.append(Start(states, start.fraction, start.cost + costs.PENALTY_FACTOR * cost))
-    if enclave_limit and not exits:
-        return []
-    return starts + [start for start in exits if len(start.states) > 1]
 
 
 def _find_move_reason(

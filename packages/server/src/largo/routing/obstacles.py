@@ -71,7 +71,10 @@ def find_blocking_restriction(router: Router, sources: Seeds, targets: Seeds) ->
 
 
 def _describe_worst_obstacle(router: Router, states: IntArray) -> Restriction | None:
-    edges = router.table.state_edges[states[router.profile.flags[states] & OBSTACLES != 0]]
+    flags = router.profile.flags[states]
+    # The scorer ranks a pinch with the marginal roads, but only the pinch stops every pass.
+    mask = costs.RELAXED.forbidden_flags if (flags & costs.PINCHED).any() else OBSTACLES
+    edges = router.table.state_edges[states[flags & mask != 0]]
     if not len(edges):
         return None
     edge_rules = list_edge_rules(router.context, router.vehicle, edges)

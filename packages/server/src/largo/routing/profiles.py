@@ -1,13 +1,11 @@
 """Applies the scorer's rules for one vehicle to every state and turn."""
 
 from threading import Lock
-from typing import TypeVar
 
 import numpy as np
 from cachetools import LRUCache
-from numpy.typing import NDArray
 
-from largo.arrays import FloatArray, IntArray
+from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.road_graph.network import RoadClass
 from largo.routing import costs
 from largo.routing.costs import Profile
@@ -19,8 +17,7 @@ from largo.scoring.context import ScoringContext
 from largo.scoring.corners import Corners, compute_corner_fit, find_u_turn_edges
 from largo.scoring.fit import compute_edge_fit
 from largo.scoring.segment_score import MAX_SCORE, compute_search_scores
-
-ScalarT = TypeVar("ScalarT", bound=np.generic)
+from largo.scoring.widths import is_at_most
 
 MAX_CACHED_PROFILE_COUNT = 16
 # A profile takes about 13 bytes per state, so a large dataset caches fewer.
@@ -59,14 +56,15 @@ class ProfileCache:
         search_graph, context = self._search_graph, self._context
         edges = search_graph.table.state_edges.astype(np.intp)
         segments = edges >> 1
-        speed_shares = compute_speed_shares(context, vehicle)[segments]
-        flags = _compute_edge_flags(context, vehicle)[edges]
+        speed_shares = compute_speed_shares(context, vehicle).take(segments)
+        flags = _compute_edge_flags(context, vehicle).take(edges)
+        flags |= search_graph.road_class_flags
         limited = search_graph.local_limit_states
         flags[limited[flags[limited] & costs.DESTINATION_ONLY != 0]] |= costs.LOCAL_LIMIT
         return Profile(
             flags=flags,
             durations_s=search_graph.min_durations_s / speed_shares,
-            discomforts_m=_compute_discomforts_m(context, vehicle, preferences)[segments],
+            discomforts_m=_compute_discomforts_m(context, vehicle, preferences).take(segments),
             turn_kinds=self._classify_turns(vehicle),
             turn_delays_s=search_graph.turn_delays_s,
         )
@@ -77,9 +75,9 @@ class ProfileCache:
         kinds: IntArray = np.maximum(
             search_graph.turn_kinds, corner_fit.is_tight * np.uint8(costs.TIGHT_TURN)
         )
-        kinds[corner_fit.is_marginal] = costs.MARGINAL_TURN
-        can_turn = find_u_turn_edges(self._context, vehicle)[search_graph.u_turn_edges]
-        kinds[search_graph.u_turns[can_turn]] = costs.U_TURN
+        kinds.put(np.flatnonzero(corner_fit.is_marginal), costs.MARGINAL_TURN)
+        can_turn = find_u_turn_edges(self._context, vehicle).take(search_graph.u_turn_edges)
+        kinds.put(search_graph.u_turns.compress(can_turn), costs.U_TURN)
         return kinds
 
 
@@ -96,34 +94,37 @@ def avoid_segments(search_graph: SearchGraph, profile: Profile, segment_ids: lis
 
 
 def _compute_edge_flags(context: ScoringContext, vehicle: VehicleDimensions) -> IntArray:
-    segments = context.graph.segments
+    """Every flag is sparse, so it is set by index, which is several times faster than by mask."""
+    segments, width_m = context.graph.segments, vehicle.width_mirrors_m
     fit = compute_edge_fit(context, vehicle)
     gaps_m = np.fmin(segments.mapped_width_m, segments.clearance_m)
-    is_confined = gaps_m < vehicle.width_mirrors_m + CONFINED_MARGIN_M
-    road_classes = _repeat_for_edges(segments.road_class.astype(np.uint8))
+    closed_edges = np.flatnonzero(fit.is_closed)
+    is_private_way = segments.road_class[closed_edges >> 1] >= RoadClass.SERVICE
     flags = np.zeros(context.graph.edge_count, dtype=np.uint16)
-    for flag, is_set in (
-        (costs.BLOCKED, fit.is_blocked),
-        (costs.BARRIER, fit.has_barrier),
-        (costs.CLOSED, fit.is_closed),
-        (costs.MARGINAL, fit.is_marginal),
-        (costs.DESTINATION_ONLY, fit.is_destination_only),
-        (costs.MINOR_ROAD, road_classes > int(RoadClass.TERTIARY)),
-        (costs.CONFINED, _repeat_for_edges(is_confined)),
-        (costs.PRIVATE_WAY, fit.is_closed & (road_classes >= int(RoadClass.SERVICE))),
+    for flag, edges in (
+        (costs.BLOCKED, np.flatnonzero(fit.is_blocked)),
+        (costs.BARRIER, np.flatnonzero(fit.has_barrier)),
+        (costs.CLOSED, closed_edges),
+        (costs.MARGINAL, np.flatnonzero(fit.is_marginal)),
+        (costs.DESTINATION_ONLY, np.flatnonzero(fit.is_destination_only)),
+        (costs.CONFINED, _list_segment_edges(gaps_m < width_m + CONFINED_MARGIN_M)),
+        (costs.PRIVATE_WAY, closed_edges[is_private_way]),
+        (costs.PINCHED, _list_segment_edges(is_at_most(segments.pinch_width_m, width_m))),
     ):
-        flags |= is_set * np.uint16(flag)
+        flags[edges] |= flag
     return flags
 
 
-def _repeat_for_edges(segment_values: NDArray[ScalarT]) -> NDArray[ScalarT]:
-    return np.column_stack([segment_values, segment_values]).ravel()
+def _list_segment_edges(is_included: BoolArray) -> IntArray:
+    forward_edges = 2 * np.flatnonzero(is_included)
+    return np.concatenate([forward_edges, forward_edges + 1])
 
 
 def _compute_discomforts_m(
     context: ScoringContext, vehicle: VehicleDimensions, preferences: Preferences
 ) -> FloatArray:
     scores = compute_search_scores(context, vehicle, preferences)
-    discomforts_m = context.graph.segments.length_m * (1 - scores / MAX_SCORE)
-    discomforts_m[scores < context.model.tight_score] *= TIGHT_DISCOMFORT_FACTOR
-    return np.asarray(discomforts_m, dtype=np.float32)
+    lengths_m = context.graph.segments.length_m.astype(np.float32)
+    discomforts_m = lengths_m * (1 - scores / MAX_SCORE)
+    discomforts_m[np.flatnonzero(scores < context.model.tight_score)] *= TIGHT_DISCOMFORT_FACTOR
+    return discomforts_m

@@ -7,6 +7,7 @@ from scipy.sparse.csgraph import connected_components
 from largo.arrays import BoolArray, IntArray
 from largo.road_graph.graph import RoadGraph
 from largo.road_graph.network import RoadClass
+from largo.routing.costs import MINOR_ROAD
 from largo.routing.durations import classify_turns, compute_min_durations_s
 from largo.routing.labels import LabelPool
 from largo.routing.landmarks import build_landmarks
@@ -42,6 +43,9 @@ class SearchGraph:
         edges = self.table.state_edges
         # Per state.
         self.min_durations_s = compute_min_durations_s(graph.segments)[edges >> 1]
+        is_minor = graph.segments.road_class[edges >> 1] > RoadClass.TERTIARY
+        self.road_class_flags: IntArray = is_minor * np.uint16(MINOR_ROAD)
+
         self.component_state_counts = np.bincount(self.driving_components[edges >> 1])
         self.landmarks = build_landmarks(
             graph, edges, self.driving_components, self.min_durations_s

@@ -44,6 +44,11 @@ def select_points(points: NearbyPoints, selection: BoolArray | IntArray | slice)
     return NearbyPoints._make([column[selection] for column in points])
 
 
+def orient_fraction(edge: int, fraction: float) -> float:
+    """Convert a position along a segment to the position along its edge, or the reverse."""
+    return float(1 - fraction if edge & 1 else fraction)
+
+
 def list_edge_points(points: NearbyPoints) -> EdgePoints:
     """Return each point twice: on the forward edge of its segment, then on the backward edge."""
     rows = np.arange(len(points.segment))

@@ -11,7 +11,7 @@ from largo.road_graph.graph import RoadGraph
 from largo.road_graph.spatial_index import NearbyPoints
 from largo.routing.geometry import trace_edges
 from largo.routing.search_graph import SearchGraph
-from largo.routing.snapping import SNAP_RADII_M, find_road_points, select_points
+from largo.routing.snapping import SNAP_RADII_M, find_road_points, orient_fraction, select_points
 
 
 @dataclass(frozen=True)
@@ -75,14 +75,14 @@ def measure_walks_m(
 
 def trace_walk(graph: RoadGraph, tree: WalkTree, edge: int, edge_fraction: float) -> IntArray:
     """Return the microdegree vertices of the shortest walk from a point on edge to the root."""
-    segment, fraction = edge >> 1, abs((edge & 1) - edge_fraction)
+    segment, fraction = edge >> 1, orient_fraction(edge, edge_fraction)
     side = int(measure_walks_m(graph, tree, np.array([segment]), np.array([fraction])).argmin())
     edges = [2 * segment + side]
 
     def get_root_fraction() -> float:
-        return float(abs((edges[-1] & 1) - tree.root.fraction[0]))
+        return orient_fraction(edges[-1], tree.root.fraction[0])
 
-    start_fraction = abs(side - fraction)
+    start_fraction = orient_fraction(edges[0], fraction)
     while edges[-1] >> 1 != tree.root.segment[0] or (
         len(edges) == 1 and get_root_fraction() < start_fraction
     ):

@@ -17,8 +17,12 @@ if (!(width > 0 && height > 0)) {
 export default defineConfig({
   ...baseConfig,
   testMatch: 'scenes/*.scenes.ts',
+  // A scene takes several pictures, each of a map that is drawn in software.
+  timeout: 300_000,
+  expect: { timeout: 60_000 },
   use: {
     ...baseConfig.use,
+    actionTimeout: 60_000,
     locale,
     viewport: { width, height },
     deviceScaleFactor: 2,

@@ -2,6 +2,7 @@ import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import { DRAW_ON_DEMAND_KEY, drawOnDemand } from './drawOnDemand';
 import { CALLOUT_BOX } from './labelLayers';
 import { drawLandPattern, LAND_PATTERN_ID } from './landPattern';
 import { buildMapStyle } from './mapStyle';
@@ -32,6 +33,9 @@ export function createMap(
   });
   trackContainerSize(map);
   trackDrawing(map);
+  if (sessionStorage.getItem(DRAW_ON_DEMAND_KEY) !== null) {
+    drawOnDemand(map);
+  }
   return map;
 }
 

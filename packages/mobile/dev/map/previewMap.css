@@ -9,7 +9,7 @@
 
   > small {
     position: absolute;
-    left: 14px;
+    right: 14px;
     margin-bottom: 2px;
     padding: 1px 4px;
     border-radius: 4px;

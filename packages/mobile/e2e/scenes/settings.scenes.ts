@@ -60,6 +60,16 @@ scene('coverage states', async ({ app, page, t, capture }) => {
   await capture('settings-no-data');
 });
 
+scene('crash', async ({ app, page, t, capture }) => {
+  // Vehicle setup formats numbers while it renders.
+  await page.addInitScript(() =>
+    Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format')
+  );
+  await app.launch();
+  await page.getByText(t('common:crash.title')).waitFor();
+  await capture('crash');
+});
+
 scene('storage failures', async ({ app, page, t, capture }) => {
   function breakStorageMethod(method: 'getItem' | 'setItem') {
     Storage.prototype[method] = () => {

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { RouteKind } from '../../src/domain/apiTypes';
 import { planTrip, startRoute } from './planningSteps';
@@ -37,10 +37,12 @@ export async function leaveRoute({ panel }: PreviewApp) {
 
 /** Drives until `promptCount` prompts have been spoken, then stops. */
 export async function driveUntilPrompt(app: PreviewApp, promptCount: number) {
+  await driveUntilVisible(app, getSpokenPrompts(app).nth(promptCount - 1));
+}
+
+export async function driveUntilVisible(app: PreviewApp, locator: Locator) {
   await playDrive(app, 8);
-  await getSpokenPrompts(app)
-    .nth(promptCount - 1)
-    .waitFor({ timeout: DRIVE_TIMEOUT_MS });
+  await locator.waitFor({ timeout: DRIVE_TIMEOUT_MS });
   await app.panel.getByRole('button', { name: 'Pause' }).click();
   await app.panel.getByLabel('Speed').selectOption('1');
 }

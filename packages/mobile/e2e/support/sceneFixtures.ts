@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { DRAW_EVENT, DRAW_ON_DEMAND_KEY } from '../../dev/map/drawOnDemand';
 import { test } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -11,6 +12,14 @@ interface SceneFixtures {
 }
 
 export const scene = test.extend<SceneFixtures>({
+  page: async ({ page }, use) => {
+    await page.addInitScript(
+      key => sessionStorage.setItem(key, ''),
+      DRAW_ON_DEMAND_KEY
+    );
+    await use(page);
+  },
+
   capture: async ({ app, page, locale, viewport, colorScheme }, use) => {
     const variant = `${locale}-${viewport!.width}x${viewport!.height}`;
     await use(async name => {
@@ -18,6 +27,10 @@ export const scene = test.extend<SceneFixtures>({
       // Sheets and debounced requests give no signal when they have settled.
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await app.waitForMap();
+      const visibleMaps = page.getByTestId('map').filter({ visible: true });
+      for (const map of await visibleMaps.all()) {
+        await map.dispatchEvent(DRAW_EVENT);
+      }
       await page.screenshot({
         path: path.join(
           OUTPUT_DIRECTORY,

@@ -6,6 +6,7 @@ import type { Restriction } from '../../domain/apiTypes';
 import { isLimitedDimension } from '../../domain/routes/vehicleFit';
 import { IconDisc } from '../ui/IconDisc';
 import { LimitSign } from '../ui/LimitSign';
+import { RoadNarrowsIcon } from '../ui/RoadNarrowsIcon';
 
 interface RestrictionSignProps {
   restriction: Restriction;
@@ -16,11 +17,15 @@ export function RestrictionSign({
   restriction: { kind, basis, value },
   size = 48,
 }: RestrictionSignProps): ReactElement {
-  if (isLimitedDimension(kind) && value !== null) {
-    return <LimitSign kind={kind} value={value} size={size} />;
+  // No sign stands at a gap between buildings.
+  if (basis === 'measured') {
+    return <IconDisc icon={RoadNarrowsIcon} tone="tight" size={size} />;
   }
-  return kind === 'length' || basis === 'unreadable' ? (
-    <IconDisc icon={TriangleAlert} tone="fair" size={size} />
+  if (kind === 'length' || basis === 'unreadable' || basis === 'assumed') {
+    return <IconDisc icon={TriangleAlert} tone="fair" size={size} />;
+  }
+  return isLimitedDimension(kind) && value !== null ? (
+    <LimitSign kind={kind} value={value} size={size} />
   ) : (
     <IconDisc icon={Ban} tone="tight" size={size} />
   );

@@ -58,12 +58,12 @@ export function LimitsSection({
     >
       <Card style={styles.card}>
         {entries.map((entry, index) => {
-          const { name, description } = getRestrictionText(entry);
+          const { nameInSentence, description } = getRestrictionText(entry);
           return (
             <ListRow
               key={index}
               accessible
-              title={t(`limits.${entry.status}`, { name })}
+              title={t(`limits.${entry.status}`, { name: nameInSentence })}
               subtitle={description}
               leading={<RestrictionSign restriction={entry} />}
               trailing={<LimitStatus entry={entry} />}

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { Restriction } from '../../domain/apiTypes';
+import { roundWidthDownM } from '../../domain/roundWidth';
 import {
   getVehicleSize,
   isLimitedDimension,
@@ -14,6 +15,8 @@ const NO_BREAK_SPACE = '\u00a0';
 
 interface RestrictionText {
   name: string;
+  /** Differs from `name` for an unnamed road. */
+  nameInSentence: string;
   /** The limit or closure, its source, and its hours. */
   description: string;
   /** The active vehicle's size in the limited dimension. Null for a closure. */
@@ -28,14 +31,23 @@ function describeRule(
   const value =
     size === null
       ? (rawValue ?? '')
-      : formatSize(size).replace(' ', NO_BREAK_SPACE);
+      : formatSize(basis === 'measured' ? roundWidthDownM(size) : size).replace(
+          ' ',
+          NO_BREAK_SPACE
+        );
+  if (kind === 'barrier' && basis === 'assumed') {
+    return t('restriction.gate');
+  }
   if (kind !== 'length' && !isLimitedDimension(kind)) {
     return basis === 'unreadable'
       ? t('restriction.unreadable.access', { value })
       : t(`restriction.closure.${kind}`);
   }
   if (size === null) {
-    return t(`restriction.unreadable.${kind}`, { value });
+    // A tag value with no figure, such as below_default, means nothing to a driver.
+    return /\d/.test(value)
+      ? t(`restriction.unreadable.${kind}`, { value })
+      : t(`restriction.unspecified.${kind}`);
   }
   if (basis === 'measured' || basis === 'assumed') {
     return t(`restriction.${basis}`, { value });
@@ -57,6 +69,7 @@ export function useRestrictionText(): (
     const formatSize = kind === 'weight' ? formatTonnes : formatMetres;
     return {
       name: name ?? streetName ?? t('unnamedRoad'),
+      nameInSentence: name ?? streetName ?? t('unnamedRoadInSentence'),
       description: joinDetails([
         describeRule(restriction, formatSize, t),
         condition,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScoredSegment } from '../../domain/apiTypes';
+import { usePreferences } from '../usePreferences';
 
 export type Reason = ScoredSegment['reasons'][number];
 
@@ -11,6 +12,10 @@ interface SegmentText {
 
 export function useSegmentText(): (segment: ScoredSegment) => SegmentText {
   const { t } = useTranslation(['explanation', 'comparison']);
+  // Two penalties have no reason code: preferMain and a low alley probability.
+  const defaultReason = usePreferences().preferences.preferMain
+    ? t('reason.sideStreet')
+    : t('reason.mayBeNarrow');
 
   function describeReason(
     reason: Reason,
@@ -33,8 +38,7 @@ export function useSegmentText(): (segment: ScoredSegment) => SegmentText {
     }
     return {
       name: segment.streetName ?? t('comparison:unnamedRoad'),
-      // The penalties for a minor road are the only ones with no reason code.
-      reasons: reasons.length > 0 ? reasons : [t('reason.none')],
+      reasons: reasons.length > 0 ? reasons : [defaultReason],
     };
   };
 }

@@ -7,6 +7,7 @@ export const comparison = {
     motorhome: 'motorhome',
     vehicle: 'vehicle',
   },
+  here: 'Here',
   swap: 'Swap start and destination',
   preferences: 'Preferences',
   locating: 'Finding your location…',
@@ -14,6 +15,7 @@ export const comparison = {
   joinInstruction: 'Follow the route',
   detailedData: 'Detailed data',
   unnamedRoad: 'Unnamed road',
+  unnamedRoadInSentence: 'an unnamed road',
   confidence: { high: 'High confidence', low: 'Low confidence' },
   card: {
     quickest: 'Quickest way',
@@ -43,7 +45,7 @@ export const comparison = {
       height: '{{value}} high, mapped',
     },
     measured: '{{value}} between buildings',
-    assumed: 'Unsigned: we guess {{value}}',
+    assumed: 'No sign on record: we assume {{value}}',
     unreadable: {
       access: 'Unclear access rule: “{{value}}”',
       width: 'Unclear width limit: “{{value}}”',
@@ -51,6 +53,13 @@ export const comparison = {
       weight: 'Unclear weight limit: “{{value}}”',
       length: 'Unclear length limit: “{{value}}”',
     },
+    unspecified: {
+      width: 'Width limit: look for the sign',
+      height: 'Height limit: look for the sign',
+      weight: 'Weight limit: look for the sign',
+      length: 'Length limit: look for the sign',
+    },
+    gate: 'A gate that may be closed',
     closure: {
       access: 'Closed to general traffic',
       zone: 'Limited traffic zone (ZTL)',

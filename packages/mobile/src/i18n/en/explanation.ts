@@ -11,11 +11,11 @@ export const explanation = {
     comfortIsFastest:
       '<b>Same as Fastest.</b> Nothing within the extra time you allow is easier for your {{vehicle}}.',
     mainIsFastest:
-      '<b>Same as Fastest.</b> No other route we found keeps to main roads more.',
+      '<b>Same as Fastest.</b> No other route we found has a larger share of main roads.',
     comfortAroundLimit:
       'The quickest way doesn’t fit your {{vehicle}}. This is <b>the easiest route that does</b>.',
     mainAroundLimit:
-      'The quickest way doesn’t fit your {{vehicle}}. Of the routes that do, this one <b>keeps to main roads most</b>.',
+      'The quickest way doesn’t fit your {{vehicle}}. Of the routes that do, this one <b>makes the most of main roads</b>.',
     detour_zero: '<b>About as quick</b> as Fastest, and it {{benefit}}.',
     detour_one:
       '<b>{{count}} minute longer</b> than Fastest, but it {{benefit}}.',
@@ -74,7 +74,8 @@ export const explanation = {
     reports_one: '{{count}} driver report',
     reports_other: '{{count}} driver reports',
     unknown: 'Unknown road',
-    none: 'Side street',
+    sideStreet: 'Side street',
+    mayBeNarrow: 'May be a little narrow',
   },
   tight: {
     title: 'Tight sections',
@@ -128,7 +129,8 @@ export const explanation = {
     unknown:
       'We have no detailed data for {{length}} of this route, so we assume it’s tight.',
     estimated: 'For {{length}} we estimated the width from the type of road.',
-    measured: 'Widths measured on the map don’t see parked cars or balconies.',
+    measured:
+      'Widths measured on the map don’t allow for parked cars or balconies.',
     signs: 'Signs on the road always come first.',
   },
 } as const;

@@ -104,7 +104,7 @@ export const guidance = {
       unknown: 'This score is a guess',
     },
     saved: '{{distance}} less tight road than Fastest',
-    guessText: 'Road data was missing for this trip',
+    guessText: 'Some roads on this trip had no data',
     done: 'Done',
   },
   resume: {

@@ -51,7 +51,7 @@ export const settings = {
     share: 'Share anonymous data',
     shareDetail: 'Road reports and trip times',
     noteTitle: 'No account, no tracking',
-    note: 'Largo collects no name, e-mail or advertising identifier. Searches, routes and vehicle sizes go to our server with no ID attached. Mapbox and your phone’s map library (Apple Maps or Google Maps) see the area on screen.',
+    note: 'Largo collects no name, e-mail or advertising identifier. Searches, routes and vehicle sizes go to our server with no ID attached. Mapbox and your phone’s maps (Apple Maps or Google Maps) see the area on screen.',
     queued_one: '{{count}} report is waiting to be sent.',
     queued_other: '{{count}} reports are waiting to be sent.',
     failed_one: 'Our server couldn’t accept {{count}} report.',
@@ -70,8 +70,9 @@ export const settings = {
   about: {
     title: 'About',
     creditsTitle: 'Data credits',
+    // The Copernicus licence prescribes the wording of its notice.
     credits:
-      'Roads ©\u00a0OpenStreetMap contributors, under the ODbL. Map ©\u00a0Mapbox. Elevation: Copernicus DEM ©\u00a0DLR e.V. and Airbus Defence and Space GmbH, provided by the European Union and ESA.',
+      'Roads ©\u00a0OpenStreetMap contributors, under the ODbL. Map ©\u00a0Mapbox. Elevation: produced using Copernicus WorldDEM-30 ©\u00a0DLR e.V. 2010-2014 and ©\u00a0Airbus Defence and Space GmbH 2014-2018 provided under COPERNICUS by the European Union and ESA; all rights reserved.',
     datasetDate: 'Road data from {{date}}.',
     version: 'Largo {{version}}',
     versions: 'Largo {{version}} · Scoring version {{modelVersion}}',

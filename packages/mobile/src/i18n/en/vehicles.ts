@@ -78,7 +78,7 @@ export const vehicles = {
     delete: 'Delete vehicle',
     deleteTitle: 'Delete {{name}}?',
     deleteText:
-      'Its sizes are removed from this phone. <b>You can’t undo this.</b>',
+      'Its measurements will be removed from this phone. <b>You can’t undo this.</b>',
     lastVehicle: 'This is your only vehicle. Add another before you delete it.',
   },
 } as const;

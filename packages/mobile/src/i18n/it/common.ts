@@ -23,9 +23,9 @@ export const common: Translation<typeof english> = {
     weight: 'Limite di peso {{figure}} tonnellate',
   },
   discard: {
-    title: 'Scartare le modifiche?',
-    text: 'Quello che hai scritto non è stato salvato.',
-    confirm: 'Scarta',
+    title: 'Uscire senza salvare?',
+    text: 'Le modifiche andranno perse.',
+    confirm: 'Esci senza salvare',
     cancel: 'Continua a modificare',
   },
   saveFailed: 'Salvataggio non riuscito. Controlla lo spazio libero.',
@@ -35,6 +35,6 @@ export const common: Translation<typeof english> = {
   },
   crash: {
     title: 'Qualcosa è andato storto',
-    text: 'I tuoi veicoli e luoghi sono al sicuro. Riprova per tornare alla mappa.',
+    text: 'Veicoli e luoghi salvati sono al sicuro. Riprova per tornare alla mappa.',
   },
 };

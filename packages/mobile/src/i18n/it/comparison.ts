@@ -10,6 +10,7 @@ export const comparison: Translation<typeof english> = {
     motorhome: 'il tuo camper',
     vehicle: 'il tuo veicolo',
   },
+  here: 'Qui',
   swap: 'Inverti partenza e destinazione',
   preferences: 'Preferenze',
   locating: 'Cerchiamo la tua posizione…',
@@ -17,6 +18,7 @@ export const comparison: Translation<typeof english> = {
   joinInstruction: 'Segui il percorso',
   detailedData: 'Dati dettagliati',
   unnamedRoad: 'Strada senza nome',
+  unnamedRoadInSentence: 'una strada senza nome',
   confidence: { high: 'Dati affidabili', low: 'Dati incerti' },
   card: {
     quickest: 'Il più rapido',
@@ -25,7 +27,7 @@ export const comparison: Translation<typeof english> = {
     guess: 'Stima',
     tight: '<b>{{length}}</b> stretti',
     assumed: '{{length}} presunti: senza\u00a0dati',
-    marginal: 'Passi appena',
+    marginal: 'Passi a stento',
     why: 'Perché questo?',
     whyLabel: 'Perché questo? {{kind}}',
     start: 'Avvia',
@@ -50,7 +52,7 @@ export const comparison: Translation<typeof english> = {
       height: 'Altezza {{value}}, da mappa',
     },
     measured: '{{value}} tra gli edifici',
-    assumed: 'Senza cartello: stimiamo {{value}}',
+    assumed: 'Limite non noto: stimiamo {{value}}',
     unreadable: {
       access: 'Regola di accesso non chiara: “{{value}}”',
       width: 'Limite di larghezza non chiaro: “{{value}}”',
@@ -58,6 +60,13 @@ export const comparison: Translation<typeof english> = {
       weight: 'Limite di peso non chiaro: “{{value}}”',
       length: 'Limite di lunghezza non chiaro: “{{value}}”',
     },
+    unspecified: {
+      width: 'Larghezza limitata: controlla il cartello',
+      height: 'Altezza limitata: controlla il cartello',
+      weight: 'Peso limitato: controlla il cartello',
+      length: 'Lunghezza limitata: controlla il cartello',
+    },
+    gate: 'Cancello o sbarra: può essere chiuso',
     closure: {
       access: 'Chiusa al traffico ordinario',
       zone: 'Zona a traffico limitato (ZTL)',
@@ -72,13 +81,13 @@ export const comparison: Translation<typeof english> = {
     cached:
       '<b>È una stima.</b> Percorso salvato: offline ogni strada conta come sconosciuta.',
     unscored:
-      '<b>È una stima.</b> I dati non rispondono e ogni strada conta come sconosciuta. Tocca per riprovare.',
+      '<b>È una stima.</b> Il server non risponde e ogni strada conta come sconosciuta. Tocca per riprovare.',
     marginal_road:
-      '<b>Passi appena.</b> Vai piano e guarda i punti più stretti prima di entrarci.',
+      '<b>Passi a stento.</b> Vai piano e controlla i punti più stretti prima di imboccarli.',
     leaves_closed_zone:
       '<b>Sei in una zona ad accesso limitato.</b> Il percorso ne esce per la via più breve.',
     blocked_road:
-      '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei è chiusa per {{vehicle}}.',
+      '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei non è percorribile con {{vehicle}}.',
     disconnected_road:
       '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei non ha uscite per {{vehicle}}.',
     off_road:
@@ -87,7 +96,7 @@ export const comparison: Translation<typeof english> = {
   },
   walk: {
     title: 'Con {{vehicle}} non arrivi fin lì.',
-    carPark: 'Sosta a <b>{{name}}</b>, poi {{distance}} a piedi.',
+    carPark: 'Sosta presso <b>{{name}}</b>, poi {{distance}} a piedi.',
     road: 'Fermati in <b>{{name}}</b>, poi {{distance}} a piedi.',
     unnamed: {
       carPark: 'Usa il <b>parcheggio</b> vicino, poi {{distance}} a piedi.',
@@ -106,7 +115,7 @@ export const comparison: Translation<typeof english> = {
     },
     noLocation: {
       title: 'Da dove parti?',
-      text: 'La tua posizione non è disponibile. Scrivi un luogo.',
+      text: 'La tua posizione non è disponibile. Inserisci un punto di partenza.',
     },
     origin_outside_region: {
       title: 'La partenza è fuori mappa',
@@ -118,13 +127,13 @@ export const comparison: Translation<typeof english> = {
     },
     blocked: {
       title: 'Nessun percorso consentito al tuo veicolo',
-      text: 'Ogni strada per arrivarci è chiusa o troppo piccola per {{vehicle}}.',
+      text: 'Ogni strada per arrivarci è chiusa, troppo stretta o troppo bassa per {{vehicle}}.',
     },
     not_connected: {
       title: 'Nessuna strada collega questi luoghi',
       text: 'Largo non calcola le tratte in traghetto. Scegli una meta raggiungibile su strada.',
     },
-    blockedAt: 'La strada si blocca a {{name}}.',
+    blockedAt: 'Il passaggio è bloccato: {{name}}.',
     change: { origin: 'Cambia partenza', destination: 'Cambia destinazione' },
   },
 };

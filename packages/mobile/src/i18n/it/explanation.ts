@@ -12,16 +12,18 @@ export const explanation: Translation<typeof english> = {
     fastestIsEasiest:
       '<b>Il percorso più rapido,</b> e nel tempo extra che accetti non ce n’è uno più facile per {{vehicle}}.',
     comfortIsFastest:
-      '<b>Come Veloce.</b> Nel tempo extra che accetti non c’è un percorso più facile per {{vehicle}}.',
+      '<b>È anche il più veloce.</b> Nel tempo extra che accetti non c’è un percorso più facile per {{vehicle}}.',
     mainIsFastest:
-      '<b>Come Veloce.</b> Nessun altro percorso trovato usa di più le strade principali.',
+      '<b>È anche il più veloce.</b> Nessun altro percorso trovato usa di più le strade principali.',
     comfortAroundLimit:
       'Dalla via più rapida {{vehicle}} non passa. Questa è <b>l’alternativa più facile</b>.',
     mainAroundLimit:
       'Dalla via più rapida {{vehicle}} non passa. Questa è <b>l’alternativa con più strade principali</b>.',
-    detour_zero: '<b>Dura quanto</b> Veloce e {{benefit}}.',
-    detour_one: '<b>{{count}} minuto in più</b> di Veloce, ma {{benefit}}.',
-    detour_other: '<b>{{count}} minuti in più</b> di Veloce, ma {{benefit}}.',
+    detour_zero: '<b>Dura quanto</b> il più veloce e {{benefit}}.',
+    detour_one:
+      '<b>{{count}} minuto in più</b> del percorso Veloce, ma {{benefit}}.',
+    detour_other:
+      '<b>{{count}} minuti in più</b> del percorso Veloce, ma {{benefit}}.',
     fastestIsHarder_zero:
       '<b>Il percorso più rapido,</b> per pochi secondi. Comfort {{benefit}}.',
     fastestIsHarder_one:
@@ -75,7 +77,8 @@ export const explanation: Translation<typeof english> = {
     reports_one: '{{count}} segnalazione',
     reports_other: '{{count}} segnalazioni',
     unknown: 'Strada sconosciuta',
-    none: 'Strada secondaria',
+    sideStreet: 'Strada secondaria',
+    mayBeNarrow: 'Forse un po’ stretta',
   },
   tight: {
     title: 'Tratti stretti',
@@ -91,7 +94,7 @@ export const explanation: Translation<typeof english> = {
     },
     assumedTitle: 'Strade senza dati',
     assumedText: 'Per prudenza contano come strette',
-    showMore_one: 'Ancora {{count}} tratto',
+    showMore_one: 'Un altro tratto',
     showMore_other: 'Altri {{count}} tratti',
   },
   limits: {
@@ -116,13 +119,13 @@ export const explanation: Translation<typeof english> = {
     },
     outside: 'Fuori dai comuni coperti',
     quality: { good: 'Buoni', partial: 'Parziali', none: 'Assenti' },
-    allKnown: 'Copertura completa, {{length}}',
+    allKnown: '{{length}} coperti',
     partlyKnown: '{{unknownLength}} su {{length}} senza dati',
     noneKnown: '{{length}} senza dati dettagliati',
-    noElevation: 'Pendenze ignote',
+    noElevation: 'Pendenze non note',
   },
   guessing: {
-    title: 'Dove andiamo a stima',
+    title: 'Che cosa è stimato',
     lowTitle: 'È una stima',
     unscored:
       'I dati stradali non sono disponibili: ogni strada conta come sconosciuta e vale {{score}} punti.',
@@ -132,6 +135,6 @@ export const explanation: Translation<typeof english> = {
       'Per {{length}} abbiamo stimato la larghezza dal tipo di strada.',
     measured:
       'Le larghezze misurate sulla mappa non tengono conto di auto in sosta e balconi.',
-    signs: 'La segnaletica ha sempre la precedenza.',
+    signs: 'Fa sempre fede la segnaletica stradale.',
   },
 };

@@ -42,7 +42,7 @@ export const guidance: Translation<typeof english> = {
     searching: 'Ricerca GPS',
     searchingText: 'Cerchiamo la tua posizione',
     signalLost: 'Segnale GPS perso',
-    denied: 'Posizione spenta',
+    denied: 'GPS disattivato',
     deniedText: 'Serve a Largo per guidarti',
     allowLocation: 'Attiva la posizione',
   },
@@ -81,7 +81,7 @@ export const guidance: Translation<typeof english> = {
   end: 'Fine',
   endDialog: {
     title: 'Terminare il viaggio?',
-    text: 'La navigazione verso <b>{{destination}}</b> si fermerà.',
+    text: 'La navigazione verso <b>{{destination}}</b> verrà interrotta.',
     confirm: 'Termina viaggio',
     cancel: 'Continua a guidare',
   },
@@ -107,7 +107,7 @@ export const guidance: Translation<typeof english> = {
       unknown: 'Questo punteggio è una stima',
     },
     saved: '{{distance}} stretti in meno del più veloce',
-    guessText: 'Mancavano dati stradali per questo viaggio',
+    guessText: 'Alcune strade erano senza dati',
     done: 'Fatto',
   },
   resume: {
@@ -115,7 +115,7 @@ export const guidance: Translation<typeof english> = {
     largerVehicle: 'Calcolato per un veicolo più piccolo',
     resume: 'Riprendi',
     planAgain: 'Ricalcola',
-    discard: 'Scarta il viaggio',
+    discard: 'Annulla il viaggio',
   },
   notification: {
     title: 'Largo ti sta guidando',

@@ -22,7 +22,7 @@ export const planning: Translation<typeof english> = {
   location: {
     denied: 'Posizione disattivata',
     unavailable: 'Posizione non trovata',
-    text: 'Scrivi qui sotto da dove parti. Per la guida serve la posizione.',
+    text: 'Scrivi qui sotto da dove parti. Per navigare serve la posizione.',
     allow: 'Consenti',
   },
   endpoint: {

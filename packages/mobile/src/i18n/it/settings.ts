@@ -8,7 +8,7 @@ export const settings: Translation<typeof english> = {
     roads: 'Strade',
     avoidNarrow: {
       title: 'Evita strade strette',
-      subtitle: 'Poco spazio oltre gli specchi',
+      subtitle: 'Poco spazio per gli specchietti',
     },
     avoidUnpaved: {
       title: 'Evita strade sterrate',
@@ -44,9 +44,9 @@ export const settings: Translation<typeof english> = {
     countTitle_one: 'Dati stradali dettagliati: {{count}} città',
     countTitle_other: 'Dati stradali dettagliati: {{count}} città',
     footer:
-      'Altrove Largo calcola comunque i percorsi e ne indica la bassa affidabilità.',
+      'Altrove Largo calcola comunque i percorsi, con l’avviso “Dati incerti”.',
     sampleFooter:
-      'Queste città hanno strade di esempio, non adatte alla guida. Altrove l’affidabilità è bassa.',
+      'Queste città hanno strade di esempio, non adatte alla guida. Altrove i dati sono incerti.',
     showOnMap: 'Mostra la città sulla mappa',
     loading: 'Caricamento delle città',
     offline: {
@@ -77,14 +77,14 @@ export const settings: Translation<typeof english> = {
       'La tua ultima richiesta non è ancora arrivata al server. Largo continua a provare.',
     dialogTitle: 'Eliminare tutti i tuoi dati?',
     dialogText:
-      'Cancella veicoli, luoghi, viaggi, segnalazioni e preferenze da questo telefono, e dal nostro server tutto ciò che hai condiviso. <b>Non potrai annullare.</b>',
+      'Elimineremo dal telefono veicoli, luoghi, viaggi, segnalazioni e preferenze, e dal nostro server tutto ciò che hai condiviso. <b>L’operazione è irreversibile.</b>',
     failed: 'Nessun dato eliminato. Controlla lo spazio libero e riprova.',
   },
   about: {
     title: 'Informazioni',
     creditsTitle: 'Fonti dei dati',
     credits:
-      'Strade ©\u00a0contributori di OpenStreetMap, con licenza ODbL. Mappa ©\u00a0Mapbox. Altimetria: Copernicus DEM ©\u00a0DLR e.V. e Airbus Defence and Space GmbH, fornita da Unione europea ed ESA.',
+      'Strade ©\u00a0contributori di OpenStreetMap, con licenza ODbL. Mappa ©\u00a0Mapbox. Altimetria: produced using Copernicus WorldDEM-30 ©\u00a0DLR e.V. 2010-2014 and ©\u00a0Airbus Defence and Space GmbH 2014-2018 provided under COPERNICUS by the European Union and ESA; all rights reserved.',
     datasetDate: 'Aggiornamento delle strade: {{date}}.',
     version: 'Largo {{version}}',
     versions: 'Largo {{version}} · Versione dei punteggi {{modelVersion}}',

@@ -24,7 +24,7 @@ export const vehicles: Translation<typeof english> = {
     question: 'Che cosa guidi?',
     presets: 'O scegli il più simile',
     customDetail: 'Le tue misure',
-    reassurance: 'Senza account né pubblicità. Cambi quando vuoi.',
+    reassurance: 'Niente account né pubblicità. Puoi cambiarlo poi.',
     continue: 'Continua',
   },
   list: {
@@ -37,7 +37,7 @@ export const vehicles: Translation<typeof english> = {
   dimension: {
     widthMirrorsM: {
       shortLabel: 'Larghezza',
-      label: 'Larghezza con specchi',
+      label: 'Larghezza con specchietti',
       hint: 'Da {{min}} a {{max}} m',
       outOfRange: 'Inserisci una larghezza tra {{min}} e {{max}} m.',
     },
@@ -64,8 +64,8 @@ export const vehicles: Translation<typeof english> = {
     addTitle: 'Veicolo su misura',
     editTitle: 'Modifica veicolo',
     diagram:
-      'Misura la larghezza da specchio a specchio, l’altezza da terra e il diametro del cerchio di sterzata.',
-    mirrorToMirror: 'Specchi inclusi',
+      'Misura la larghezza da specchietto a specchietto, l’altezza da terra e il diametro del cerchio di sterzata.',
+    mirrorToMirror: 'Con specchietti',
     name: 'Nome',
     defaultName: 'Il mio veicolo',
     nameTooLong: 'Usa un nome di {{max}} caratteri al massimo.',
@@ -81,7 +81,7 @@ export const vehicles: Translation<typeof english> = {
     delete: 'Elimina veicolo',
     deleteTitle: 'Eliminare {{name}}?',
     deleteText:
-      'Le sue misure saranno rimosse dal telefono. <b>Non potrai annullare.</b>',
+      'Le sue misure saranno rimosse dal telefono. <b>L’operazione è irreversibile.</b>',
     lastVehicle:
       'È il tuo unico veicolo. Aggiungine un altro prima di eliminarlo.',
   },

@@ -104,7 +104,7 @@ it('lists the limits to check, those avoided and those passed', async () => {
         ...buildRestriction({
           basis: 'unreadable',
           value: null,
-          rawValue: 'low',
+          rawValue: '2 or 3',
         }),
         status: 'check',
       },
@@ -118,8 +118,43 @@ it('lists the limits to check, those avoided and those passed', async () => {
   await pressButton('Why this route? Fastest');
 
   expect(screen.getByLabelText('Limits applied')).toHaveTextContent(
-    /Unclear height limit: “low”Check.*Avoided Porta Messina2.4 m height limit\+2 min.*Fits Via Roma3.5 t weight limitOK/
+    /Unclear height limit: “2 or 3”Check.*Avoided Porta Messina2.4 m height limit\+2 min.*Fits Via Roma3.5 t weight limitOK/
   );
+});
+
+it.each([
+  [
+    { basis: 'unreadable', value: null, rawValue: 'below_default' },
+    'Height limit: look for the sign',
+  ],
+  [
+    { kind: 'width', basis: 'measured', value: 2.57 },
+    '2.5 m between buildings',
+  ],
+  [
+    { kind: 'barrier', basis: 'assumed', value: null },
+    'A gate that may be closed',
+  ],
+  [{ name: null, streetName: null }, 'Take care at an unnamed road'],
+] as const)('describes the limit %j as %p', async (fields, expected) => {
+  await openComparisonOf([
+    buildScoredRoute({
+      limits: [{ ...buildRestriction(fields), status: 'check' }],
+    }),
+  ]);
+
+  await pressButton('Why this route? Fastest');
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('explains a penalty that has no reason code', async () => {
+  const segments = buildSegments({ score: 88, reasons: [] });
+  await openComparisonOf([buildScoredRoute({ segments })]);
+
+  await pressButton('Why this route? Fastest');
+
+  expect(screen.getByText('May be a little narrow')).toBeOnTheScreen();
 });
 
 it('rates the road data of each area', async () => {

@@ -21,6 +21,7 @@ const KERB_HEIGHT = 6;
 const LABEL_HALF_GAP = 22;
 /** From this clearance, guidance gives no narrow-road warning either. */
 const ROOMY_CLEARANCE_M = 1;
+const MIN_VAN_HEIGHT_M = 1.95;
 
 interface CrossSectionProps {
   roadWidthM: number;
@@ -72,6 +73,7 @@ export function CrossSection({
           </G>
         ))}
         <VehicleFront
+          shape={heightM < MIN_VAN_HEIGHT_M ? 'car' : 'van'}
           x={-mirrorX}
           y={GROUND_Y - height}
           width={2 * mirrorX}

@@ -61,6 +61,7 @@ export function MeasurementDiagram({
       >
         <Path d="M20 132h155" stroke={colors.border} />
         <VehicleFront
+          shape="van"
           x={36}
           y={38}
           width={84}

@@ -8,6 +8,8 @@ export interface Formatters {
   formatExactNumber: (value: number) => string;
   /** "640 m", "4.1 km", "128 km". */
   formatDistance: (distanceM: number) => string;
+  /** Rounds to 10 m, since the map does not show where a door is. */
+  formatWalkDistance: (distanceM: number) => string;
   /** "13 min", "1 h 5 min". A positive duration is at least "1 min". */
   formatDuration: (durationS: number) => string;
   /** Uses exactly `decimals` decimals or, without it, one or two. */
@@ -78,6 +80,8 @@ export function createFormatters(deviceLocale: string): Formatters {
       formatDecimal(value, decimals ?? 0, decimals ?? 2),
     formatExactNumber: value => formatDecimal(value, 0, 10),
     formatDistance,
+    formatWalkDistance: distanceM =>
+      formatDistance(Math.round(distanceM / 10) * 10),
     formatDuration,
     formatMetres: (lengthM, decimals) =>
       `${formatDecimal(lengthM, decimals ?? 1, decimals ?? 2)} m`,

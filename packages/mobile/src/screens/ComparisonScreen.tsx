@@ -11,8 +11,8 @@ import { ComparisonSheet } from '../components/comparison/ComparisonSheet';
 import { ComparisonMap } from '../components/comparison/map/ComparisonMap';
 import { PlanningProgress } from '../components/comparison/PlanningProgress';
 import {
-  TRIP_HEADER_HEIGHT,
   TripHeader,
+  useTripHeaderHeight,
 } from '../components/comparison/TripHeader';
 import { ExplanationSheet } from '../components/explanation/ExplanationSheet';
 import { SampleDataBadge } from '../components/SampleDataBadge';
@@ -45,7 +45,8 @@ export function ComparisonScreen({
   const screenHeight = useSafeAreaFrame().height;
   const headerTop = Math.max(useSafeAreaInsets().top + 2, spacing.md);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const headerBottom = headerTop + Math.max(headerHeight, TRIP_HEADER_HEIGHT);
+  const headerBottom =
+    headerTop + Math.max(headerHeight, useTripHeaderHeight());
   const { origin, destination } = endpoints;
 
   function editEndpoint(endpointName: EndpointName): void {

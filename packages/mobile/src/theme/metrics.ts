@@ -53,3 +53,6 @@ export const motion = {
 
 /** Above this system font scale, side-by-side layouts stack. */
 export const LARGE_FONT_SCALE = 1.15;
+
+/** Below this window height, whatever covers a map takes its compact layout. */
+export const SHORT_WINDOW_HEIGHT = 760;

@@ -12,6 +12,10 @@ it.each([
   expect(english.formatDistance(distanceM)).toBe(expected);
 });
 
+it('rounds a walk to 10 m', () => {
+  expect(english.formatWalkDistance(148)).toBe('150 m');
+});
+
 it.each([
   [0, '0 min'],
   [10, '1 min'],

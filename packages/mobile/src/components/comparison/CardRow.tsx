@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/metrics';
 
-export const ROUTE_CARD_HEIGHT = 288;
+/** The height of a route card that has no optional line. */
+export function useRouteCardHeight(): number {
+  return useIsShortWindow() ? 262 : 288;
+}
 
 /** Three equal columns or, with large text, a stack. */
 export function CardRow({
@@ -15,11 +19,12 @@ export function CardRow({
 }): ReactElement {
   const { t } = useTranslation('comparison');
   const isStacked = useIsLargeText();
+  const minHeight = useRouteCardHeight();
   return (
     <View
       role="radiogroup"
       aria-label={t('routes')}
-      style={isStacked ? styles.stack : styles.row}
+      style={isStacked ? styles.stack : [styles.row, { minHeight }]}
     >
       {children.map(card => (
         <View key={card.key} style={!isStacked && styles.column}>
@@ -32,6 +37,6 @@ export function CardRow({
 
 const styles = StyleSheet.create({
   stack: { flexDirection: 'column', gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.xs, minHeight: ROUTE_CARD_HEIGHT },
+  row: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1 },
 });

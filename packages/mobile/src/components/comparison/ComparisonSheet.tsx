@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../theme/metrics';
 import { FittedSheet } from '../map/FittedSheet';
 import { RoundButton } from '../ui/RoundButton';
 import { VehicleChip } from '../vehicles/VehicleChip';
-import { ROUTE_CARD_HEIGHT } from './CardRow';
+import { useRouteCardHeight } from './CardRow';
 
 interface ComparisonSheetProps extends PropsWithChildren {
   maxHeight: number;
@@ -21,10 +21,11 @@ export function ComparisonSheet({
 }: ComparisonSheetProps): ReactElement {
   const { t } = useTranslation('comparison');
   const navigation = useNavigation();
+  const cardHeight = useRouteCardHeight();
   return (
     <FittedSheet
       collapsedContentHeight={sizes.touchTarget}
-      initialContentHeight={sizes.touchTarget + spacing.sm + ROUTE_CARD_HEIGHT}
+      initialContentHeight={sizes.touchTarget + spacing.sm + cardHeight}
       contentStyle={styles.content}
       {...sheetProps}
     >

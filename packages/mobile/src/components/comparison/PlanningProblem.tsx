@@ -18,7 +18,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconComponent } from '../ui/icon';
-import { ROUTE_CARD_HEIGHT } from './CardRow';
+import { useRouteCardHeight } from './CardRow';
 
 type Problem = PlanningFailure | NonNullable<RoutePlan['noRouteReason']>;
 
@@ -53,13 +53,15 @@ export function PlanningProblem({
   const getRestrictionText = useRestrictionText();
   const { icon, endpointName } = PROBLEMS[problem];
   const vehicle = useVehicleNoun();
+  const minHeight = useRouteCardHeight();
 
   function describeProblem(): string {
     if (!restriction) {
       return t(`problem.${problem}.text`, { vehicle });
     }
-    const { name, description, vehicleSize } = getRestrictionText(restriction);
-    return `${t('problem.blockedAt', { name })}\n${joinDetails([description, vehicleSize])}`;
+    const { nameInSentence, description, vehicleSize } =
+      getRestrictionText(restriction);
+    return `${t('problem.blockedAt', { name: nameInSentence })}\n${joinDetails([description, vehicleSize])}`;
   }
 
   return (
@@ -75,11 +77,11 @@ export function PlanningProblem({
             }
           : { label: t('common:tryAgain'), icon: RefreshCw, onPress: onReplan }
       }
-      style={styles.problem}
+      style={[styles.problem, { minHeight }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  problem: { minHeight: ROUTE_CARD_HEIGHT, paddingHorizontal: spacing.xxs },
+  problem: { paddingHorizontal: spacing.xxs },
 });

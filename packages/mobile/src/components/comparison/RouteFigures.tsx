@@ -8,6 +8,7 @@ import { getExtraMin } from '../../domain/routes/routeComparison';
 import type { RouteOption } from '../../domain/routes/routeSelection';
 import { getScoreBand } from '../../domain/scoreBand';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme/metrics';
 import { tones } from '../../theme/tones';
@@ -101,9 +102,14 @@ function ScoreSummary({ score }: { score: RouteScore }): ReactElement {
   const { t } = useTranslation(['comparison', 'common']);
   const isGuess = score.confidence === 'low';
   const band = getScoreBand(score.score, !isGuess);
+  const isCompact = useIsShortWindow();
   return (
-    <View style={styles.score}>
-      <ScoreRing score={score.score} isGuess={isGuess} />
+    <View style={[styles.score, isCompact && styles.compactScore]}>
+      <ScoreRing
+        score={score.score}
+        isGuess={isGuess}
+        size={isCompact ? 'small' : 'large'}
+      />
       <CardText variant="footnote" weight="semibold" color={tones[band].text}>
         {isGuess ? t('card.guess') : t(`common:band.${band}`)}
       </CardText>
@@ -119,5 +125,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginVertical: spacing.sm,
   },
+  compactScore: { marginVertical: spacing.xxs },
   warning: { alignSelf: 'flex-start', marginTop: spacing.xxs },
 });

@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: 2,
     paddingTop: 11,
     paddingBottom: 7,
     paddingHorizontal: 9,

@@ -3,16 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   CURRENT_LOCATION,
-  ENDPOINT_NAMES,
   type EndpointName,
   type TripEndpoint,
   type TripEndpoints,
 } from '../../domain/tripEndpoints';
 import { useEndpointLabel } from '../../hooks/planning/useEndpointLabel';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -20,7 +20,10 @@ import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
 import { Touchable } from '../ui/Touchable';
 
-export const TRIP_HEADER_HEIGHT = 2 * sizes.touchTarget;
+/** Two rows or, in a short window, one. */
+export function useTripHeaderHeight(): number {
+  return (useIsShortWindow() ? 1 : 2) * sizes.touchTarget;
+}
 
 interface TripHeaderProps {
   endpoints: TripEndpoints;
@@ -37,6 +40,7 @@ export function TripHeader({
 }: TripHeaderProps): ReactElement {
   const { t } = useTranslation(['comparison', 'common']);
   const styles = useStyles();
+  const isInline = useIsShortWindow();
   return (
     <View style={styles.header}>
       <RoundButton
@@ -45,16 +49,20 @@ export function TripHeader({
         variant="plain"
         onPress={onBack}
       />
-      <View style={styles.rows}>
-        {ENDPOINT_NAMES.map(name => (
-          <EndpointRow
-            key={name}
-            name={name}
-            endpoint={endpoints[name]}
-            onPress={() => onEdit(name)}
-          />
-        ))}
-        <View style={styles.separator} />
+      <View style={[styles.rows, isInline && styles.inlineRows]}>
+        <EndpointRow
+          name="origin"
+          endpoint={endpoints.origin}
+          style={isInline && styles.inlineOrigin}
+          onPress={() => onEdit('origin')}
+        />
+        <EndpointRow
+          name="destination"
+          endpoint={endpoints.destination}
+          style={isInline && styles.inlineDestination}
+          onPress={() => onEdit('destination')}
+        />
+        {!isInline && <View style={styles.separator} />}
       </View>
       <RoundButton
         icon={ArrowUpDown}
@@ -71,21 +79,30 @@ export function TripHeader({
 interface EndpointRowProps {
   name: EndpointName;
   endpoint: TripEndpoint;
+  style: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 function EndpointRow({
   name,
   endpoint,
+  style,
   onPress,
 }: EndpointRowProps): ReactElement {
+  const { t } = useTranslation('comparison');
   const { colors } = useTheme();
   const styles = useStyles();
   const { text, description } = useEndpointLabel(name, endpoint);
   const isOrigin = name === 'origin';
-  const town = endpoint === CURRENT_LOCATION ? null : endpoint.town;
+  const isInline = useIsShortWindow();
+  const town = isInline || endpoint === CURRENT_LOCATION ? null : endpoint.town;
+  const isAbridged = isInline && isOrigin && endpoint === CURRENT_LOCATION;
   return (
-    <Touchable aria-label={description} style={styles.row} onPress={onPress}>
+    <Touchable
+      aria-label={description}
+      style={[styles.row, style]}
+      onPress={onPress}
+    >
       {isOrigin ? (
         <View style={styles.originHalo}>
           <View style={styles.originDot} />
@@ -94,11 +111,12 @@ function EndpointRow({
         <Flag size={sizes.icon.small} color={colors.textPrimary} />
       )}
       <AppText
+        variant={isInline ? 'label' : 'body'}
         weight={isOrigin ? 'medium' : 'semibold'}
         numberOfLines={1}
         style={styles.text}
       >
-        {text}
+        {isAbridged ? t('here') : text}
         {town !== null && town !== text && (
           <AppText
             variant="paragraph"
@@ -120,13 +138,16 @@ const useStyles = createThemedStyles(({ colors, mapColors, shadows }) => ({
     ...shadows.floating,
   },
   rows: { flex: 1 },
+  inlineRows: { flexDirection: 'row', gap: spacing.md },
+  inlineOrigin: { maxWidth: '45%', gap: spacing.xs },
+  inlineDestination: { flex: 1, gap: spacing.xs },
   row: {
     height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
   separator: {
     position: 'absolute',
     top: sizes.touchTarget,

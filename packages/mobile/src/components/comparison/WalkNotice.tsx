@@ -1,11 +1,12 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ArrivalPoint } from '../../domain/apiTypes';
 import { useVehicleNoun } from '../../hooks/planning/useVehicleNoun';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -15,8 +16,7 @@ import { IconDisc } from '../ui/IconDisc';
 import { RichText } from '../ui/RichText';
 import { Touchable } from '../ui/Touchable';
 
-/** In a shorter window, the open sheet leaves too little map to see the walk. */
-const MIN_WINDOW_HEIGHT = 760;
+const COMPACT_DISC_SIZE = 28;
 
 interface WalkNoticeProps {
   walk: ArrivalPoint;
@@ -31,14 +31,15 @@ export function WalkNotice({
   const { colors } = useTheme();
   const styles = useStyles();
   const vehicle = useVehicleNoun();
-  const distance = useFormatters().formatDistance(walkDistanceM);
+  const distance = useFormatters().formatWalkDistance(walkDistanceM);
   const stop = kind === 'car_park' ? 'carPark' : 'road';
   const sheet = useBottomSheet();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   function showWalk(): void {
     onPress();
-    if (height < MIN_WINDOW_HEIGHT) {
+    // The open sheet would leave too little map to see the walk.
+    if (isShortWindow) {
       sheet.collapse();
     }
   }
@@ -46,16 +47,22 @@ export function WalkNotice({
   return (
     <Touchable
       accessibilityHint={t('walk.hint')}
-      style={styles.notice}
+      style={[styles.notice, isShortWindow && styles.compactNotice]}
       onPress={showWalk}
     >
       <IconDisc
         icon={ParkingIcon}
+        size={isShortWindow ? COMPACT_DISC_SIZE : undefined}
         color={colors.onPrimary}
         backgroundColor={colors.primary}
       />
       <View style={styles.text}>
-        <AppText variant="label">{t('walk.title', { vehicle })}</AppText>
+        <AppText
+          variant={isShortWindow ? 'footnote' : 'label'}
+          weight="semibold"
+        >
+          {t('walk.title', { vehicle })}
+        </AppText>
         <RichText variant="footnote">
           {name === null
             ? t(`walk.unnamed.${stop}`, { distance })
@@ -75,5 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.notice,
     backgroundColor: colors.primaryTint,
   },
+  compactNotice: { gap: spacing.sm, padding: spacing.sm },
   text: { flex: 1 },
 }));

@@ -3,11 +3,12 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Drive } from '../../domain/guidance/drive';
 import { getWalk } from '../../domain/guidance/itinerary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/metrics';
 import { ParkingIcon } from '../map/ParkingIcon';
 import { AppText } from '../ui/AppText';
@@ -17,8 +18,6 @@ import { Notice } from '../ui/Notice';
 import { TripSummaryCard } from './TripSummaryCard';
 
 const ICON_DISC_SIZE = 52;
-/** On a shorter screen, the trip's figures would cover the map of the walk. */
-const MIN_HEIGHT_FOR_WALK_AND_FIGURES = 720;
 
 interface ArrivalSummaryProps {
   drive: Drive;
@@ -32,8 +31,9 @@ export function ArrivalSummary({
   onReport,
 }: ArrivalSummaryProps): ReactElement {
   const { t } = useTranslation('guidance');
-  const { formatDistance, formatDuration } = useFormatters();
-  const { height } = useWindowDimensions();
+  const { formatWalkDistance, formatDuration } = useFormatters();
+  // In a short window, the trip's figures would cover the map of the walk.
+  const isShortWindow = useIsShortWindow();
   const { label, town } = drive.itinerary.destination;
   const walk = getWalk(drive.itinerary);
   return (
@@ -58,15 +58,13 @@ export function ArrivalSummary({
           tone="primary"
           icon={Footprints}
           title={t('arrival.walk', {
-            distance: formatDistance(walk.walkDistanceM),
+            distance: formatWalkDistance(walk.walkDistanceM),
             duration: formatDuration(walk.walkDurationS),
           })}
           text={t('arrival.walkText', { destination: label })}
         />
       )}
-      {(!walk || height >= MIN_HEIGHT_FOR_WALK_AND_FIGURES) && (
-        <TripSummaryCard drive={drive} />
-      )}
+      {(!walk || !isShortWindow) && <TripSummaryCard drive={drive} />}
       <View style={styles.buttons}>
         <Button label={t('arrival.done')} onPress={onDone} />
         <Button

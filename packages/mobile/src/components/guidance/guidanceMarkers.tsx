@@ -45,13 +45,14 @@ export function buildStreetCallout({
   );
 }
 
+/** Hangs below the route, because a vehicle that has left it is drawn above. */
 export function buildRouteCallout(
   { route, tracking }: GuidanceState,
   text: string
 ): MapMarker {
   const alongM = getAlongM(tracking) + CALLOUT_OFFSET_M;
   return buildCalloutMarker(
-    { coordinate: getPointAt(route.line, alongM), side: 'top' },
+    { coordinate: getPointAt(route.line, alongM), side: 'bottom' },
     { text: `<b>${text}</b>`, variant: 'plain' }
   );
 }

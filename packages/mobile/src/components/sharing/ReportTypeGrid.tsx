@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReportType } from '../../domain/sharing/sharingQueue';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -33,6 +34,7 @@ export function ReportTypeGrid({
 }: ReportTypeGridProps): ReactElement {
   const { t } = useTranslation('sharing');
   const { colors } = useTheme();
+  const isCompact = useIsShortWindow();
   return (
     <View role="radiogroup" aria-label={t('problem')} style={styles.grid}>
       {REPORT_TYPES.map(([type, icon]) => {
@@ -43,13 +45,13 @@ export function ReportTypeGrid({
             key={type}
             isSelected={isSelected}
             style={styles.cell}
-            contentStyle={styles.tile}
+            contentStyle={[styles.tile, isCompact && styles.compactTile]}
             onSelect={() => onSelect(type)}
           >
             <View style={styles.icons}>
               <IconDisc
                 icon={icon}
-                size={40}
+                size={isCompact ? 28 : 40}
                 color={colors[color]}
                 backgroundColor={isSelected ? colors.surface : colors.fill}
               />
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: '45%' },
   tile: { gap: spacing.sm, padding: spacing.md },
+  compactTile: { gap: 2, paddingVertical: spacing.sm },
   icons: { flexDirection: 'row', justifyContent: 'space-between' },
 });

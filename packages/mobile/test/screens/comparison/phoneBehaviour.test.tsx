@@ -44,3 +44,20 @@ it.each([
     expect(screen.getByLabelText('Routes')).toHaveStyle({ flexDirection });
   }
 );
+
+it.each([
+  [640, 'Here'],
+  [844, 'My location'],
+])(
+  'in a window %d points high, labels the start %p',
+  async (height, expected) => {
+    mockPlatform('android');
+    Dimensions.set({ window: { ...Dimensions.get('window'), height } });
+
+    await openComparison();
+
+    expect(screen.getByLabelText('From: My location')).toHaveTextContent(
+      expected
+    );
+  }
+);

@@ -54,7 +54,7 @@ function getLineCallouts(
   context: CalloutContext
 ): LineCallout[] {
   const { trip, options, selected, isExplaining, focus } = comparison;
-  const { t, formatDistance, formatDuration, onSelect } = context;
+  const { t, formatWalkDistance, formatDuration, onSelect } = context;
   const walk = getWalk(trip.plan);
   if (typeof focus === 'object') {
     const text = `<b>${focus.worstSegment.streetName ?? t('unnamedRoad')}</b>`;
@@ -67,7 +67,7 @@ function getLineCallouts(
   }
   if (focus === 'walk' && walk?.walkGeometry) {
     const text = joinDetails([
-      `<b>${formatDistance(walk.walkDistanceM)}</b>`,
+      `<b>${formatWalkDistance(walk.walkDistanceM)}</b>`,
       formatDuration(walk.walkDurationS),
     ]);
     return [

@@ -65,16 +65,14 @@ it('opens on vehicle setup at first launch', async () => {
 });
 
 it("reads the phone's language at each mount", async () => {
-  jest
-    .mocked(getLocales)
-    .mockReturnValueOnce([
-      {
-        languageCode: 'it',
-        languageTag: 'it-IT',
-        countryCode: 'IT',
-        isRTL: false,
-      },
-    ]);
+  jest.mocked(getLocales).mockReturnValueOnce([
+    {
+      languageCode: 'it',
+      languageTag: 'it-IT',
+      countryCode: 'IT',
+      isRTL: false,
+    },
+  ]);
 
   await renderRoot();
 

@@ -70,8 +70,9 @@ def test_marginal_road_is_admitted_with_a_warning_when_the_walk_is_long():
     assert response.candidates[0].warnings == ["marginal_road"]
 
 
-def test_no_pass_relaxes_a_dimension():
-    response = plan_routes(build_chain(maxheight="2.5"), WEST, (2000, 0), MOTORHOME)
+@pytest.mark.parametrize("tags", [{"maxheight": "2.5"}, {"maxweight": "3"}, {"width": "2.7"}])
+def test_no_pass_relaxes_a_dimension(tags):
+    response = plan_routes(build_chain(tags), WEST, (2000, 0), MOTORHOME)
 
     assert (response.candidates, response.no_route_reason) == ([], "blocked")
 

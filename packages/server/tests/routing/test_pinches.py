@@ -76,3 +76,12 @@ def test_start_on_the_road_of_a_pinch_moves_to_the_open_side():
 
     assert list_all_streets(response) == [["Row 0"]]
     assert response.departure_point.reason == "blocked_road"
+
+
+def test_heading_does_not_move_the_start_behind_a_pinch():
+    document = build_courtyard()
+    add_road(document, [(1350, 20), (1350, 100), (1200, 100)], width="2")
+
+    response = plan_routes(document, (1350, 30.5), TOWN_CENTRE, MOTORHOME, heading_deg=90)
+
+    assert {tuple(route.warnings) for route in response.candidates} == {()}

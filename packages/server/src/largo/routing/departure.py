@@ -70,7 +70,8 @@ def _choose_within_radius(
         if ranks_m[row] > max_rank_m:
             break
         on_road = _list_road_starts(router, roads, row, mismatches_deg[row])
-        is_driver_on_road = ranks_m[row] <= ranks_m[rows[0]] + RANK_TOLERANCE_M
+        is_best_ranked = ranks_m[row] <= ranks_m[rows[0]] + RANK_TOLERANCE_M
+        is_driver_on_road = is_best_ranked and not _is_start_moved(roads, rows[0], row)
         on_road = exit_finder.add_exits(on_road, may_pass_pinch=is_driver_on_road)
         if on_road and not starts:
             chosen_row, max_rank_m = row, ranks_m[row] + RANK_TOLERANCE_M
@@ -126,12 +127,15 @@ def _list_road_starts(
     return starts
 
 
+def _is_start_moved(roads: NearbyPoints, best_row: int, row: int) -> bool:
+    return bool(roads.distance_m[row] > roads.distance_m[best_row] + POSITION_TOLERANCE_M)
+
+
 def _find_move_reason(
     router: Router, roads: NearbyPoints, best_row: int, chosen_row: int
 ) -> MoveReason | None:
-    distance_m = roads.distance_m[chosen_row]
-    if distance_m <= roads.distance_m[best_row] + POSITION_TOLERANCE_M:
-        return "off_road" if distance_m > ON_ROAD_DISTANCE_M else None
+    if not _is_start_moved(roads, best_row, chosen_row):
+        return "off_road" if roads.distance_m[chosen_row] > ON_ROAD_DISTANCE_M else None
     is_blocked = any(
         state != NO_STATE and router.profile.flags[state] & costs.IMPASSABLE
         for state in _get_segment_states(router, roads.segment[best_row])

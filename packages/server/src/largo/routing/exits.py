@@ -39,7 +39,7 @@ class _ExitCost(NamedTuple):
 
 @dataclass(frozen=True)
 class ExitFinder:
-    """Serves one request. Calls that may pass a pinch must precede those that may not."""
+    """Serves one request. A trapped state stays trapped, whatever a later may_pass_pinch."""
 
     router: Router
     enclave_limit: int

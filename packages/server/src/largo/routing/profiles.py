@@ -75,7 +75,7 @@ class ProfileCache:
         kinds: IntArray = np.maximum(
             search_graph.turn_kinds, corner_fit.is_tight * np.uint8(costs.TIGHT_TURN)
         )
-        kinds.put(np.flatnonzero(corner_fit.is_marginal), costs.MARGINAL_TURN)
+        np.maximum(kinds, corner_fit.is_marginal * np.uint8(costs.MARGINAL_TURN), out=kinds)
         can_turn = find_u_turn_edges(self._context, vehicle).take(search_graph.u_turn_edges)
         kinds.put(search_graph.u_turns.compress(can_turn), costs.U_TURN)
         return kinds
@@ -94,7 +94,7 @@ def avoid_segments(search_graph: SearchGraph, profile: Profile, segment_ids: lis
 
 
 def _compute_edge_flags(context: ScoringContext, vehicle: VehicleDimensions) -> IntArray:
-    """Every flag is sparse, so it is set by index, which is several times faster than by mask."""
+    """Every flag is sparse, so setting it by index is faster than by mask."""
     segments, width_m = context.graph.segments, vehicle.width_mirrors_m
     fit = compute_edge_fit(context, vehicle)
     gaps_m = np.fmin(segments.mapped_width_m, segments.clearance_m)

@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 
 from largo.scoring.fit import compute_edge_fit
-from largo.scoring.restrictions import describe_obstacles
+from largo.scoring.restrictions import list_edge_rules
 from tests.builders import MOTORHOME, SUV, build_vehicle
 from tests.scoring.builders import add_walls, build_context, build_street
 
@@ -88,11 +88,11 @@ def test_fit_of_selected_edges_follows_their_order():
     assert fit.is_blocked.tolist() == [False, True, True]
 
 
-def test_obstacles_are_listed_by_severity_without_passed_limits():
+def test_rules_are_listed_by_severity():
     context = build_context(
         build_street(width="2.9", access="private", maxheight="3", maxweight="7")
     )
 
-    obstacles = describe_obstacles(context, MOTORHOME, edge=0)
+    edge_rules = list_edge_rules(context, MOTORHOME, np.array([0]))
 
-    assert [obstacle.kind for obstacle in obstacles] == ["height", "access", "width"]
+    assert [entry.rule.kind for entry in edge_rules] == ["height", "access", "width", "weight"]

@@ -21,17 +21,6 @@ class EdgeRule(NamedTuple):
     fit: Fit
 
 
-def describe_obstacles(
-    context: ScoringContext, vehicle: VehicleDimensions, edge: int
-) -> list[Restriction]:
-    """Return what blocks, closes or restricts edge for vehicle, the most severe first."""
-    return [
-        describe_rule(context.graph, edge, edge_rule.rule)
-        for edge_rule in list_edge_rules(context, vehicle, np.array([edge]))
-        if edge_rule.fit is not Fit.OPEN
-    ]
-
-
 def list_edge_rules(
     context: ScoringContext, vehicle: VehicleDimensions, edges: IntArray
 ) -> list[EdgeRule]:

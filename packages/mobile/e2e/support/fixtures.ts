@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import type { Suggestions } from '../../dev/devApi';
 import { startHttpFake, type HttpFake } from '../../dev/httpFake/server';
+import { DRAW_ON_DEMAND_KEY } from '../../dev/map/drawOnDemand';
 import { API_URL } from './environment';
 import { PreviewApp } from './PreviewApp';
 import { createTranslate, type Translate } from './translate';
@@ -17,6 +18,14 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  page: async ({ page }, use) => {
+    await page.addInitScript(
+      key => sessionStorage.setItem(key, ''),
+      DRAW_ON_DEMAND_KEY
+    );
+    await use(page);
+  },
+
   t: async ({ locale }, use) => {
     await use(createTranslate(locale!));
   },

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { DRAW_EVENT, DRAW_ON_DEMAND_KEY } from '../../dev/map/drawOnDemand';
+import { DRAW_EVENT } from '../../dev/map/drawOnDemand';
 import { test } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -12,14 +12,6 @@ interface SceneFixtures {
 }
 
 export const scene = test.extend<SceneFixtures>({
-  page: async ({ page }, use) => {
-    await page.addInitScript(
-      key => sessionStorage.setItem(key, ''),
-      DRAW_ON_DEMAND_KEY
-    );
-    await use(page);
-  },
-
   capture: async ({ app, page, locale, viewport, colorScheme }, use) => {
     const variant = `${locale}-${viewport!.width}x${viewport!.height}`;
     await use(async name => {

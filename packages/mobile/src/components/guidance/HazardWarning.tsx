@@ -117,7 +117,7 @@ function formatDetail(
   }
   const distance = formatDistance(roundDistanceM(toM - fromM));
   return isBend && hazardCount > 1
-    ? t('warning.bends', { bendCount: hazardCount, distance })
+    ? t('warning.bends', { distance })
     : t('warning.slowDown');
 }
 

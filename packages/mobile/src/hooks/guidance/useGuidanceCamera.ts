@@ -13,6 +13,7 @@ import type { MapCamera } from '../../services/mapView';
 const PITCH_DEG = 50;
 const MAX_ZOOM = 18.2;
 const MIN_ZOOM = 16;
+const OFF_ROUTE_ZOOM = 17;
 const ZOOM_PER_MPS = 0.08;
 const ARRIVAL_APPROACH_M = 120;
 
@@ -67,7 +68,7 @@ function useDrivingCamera(
 /** Off the route, the view widens to show the way back. */
 function getZoom({ route, tracking }: GuidanceState): number {
   if (tracking.status === 'offRoute') {
-    return MIN_ZOOM;
+    return OFF_ROUTE_ZOOM;
   }
   // The planned speed changes once per step, so the zoom does not oscillate.
   const speedMps = getPlannedSpeedMps(route, getAlongM(tracking));

@@ -7,7 +7,7 @@ import { toLngLat } from '../../domain/geo';
 import type { MapCamera } from '../../services/mapView';
 import { useRecentPlaces } from './useRecentPlaces';
 
-const TOWN_ZOOM = 16;
+const TOWN_ZOOM = 15.5;
 
 export const SICILY_BOUNDS = {
   west: 12.4,

@@ -57,7 +57,7 @@ export const guidance = {
     width: 'Down to {{width}} wide · {{spare}} to spare',
     noSpare: 'Down to {{width}} wide · Stop and check',
     gradient: 'Up to {{percent}}%',
-    bends: '{{bendCount}} bends within {{distance}}',
+    bends: 'More bends for {{distance}}',
     reverse: 'You may need to reverse',
     slowDown: 'Slow down',
   },

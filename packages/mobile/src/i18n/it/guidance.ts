@@ -60,7 +60,7 @@ export const guidance: Translation<typeof english> = {
     width: 'Larga solo {{width}} · {{spare}} di margine',
     noSpare: 'Larga solo {{width}} · Fermati e controlla',
     gradient: 'Pendenza massima {{percent}}%',
-    bends: '{{bendCount}} curve in {{distance}}',
+    bends: 'Serie di curve per {{distance}}',
     reverse: 'Potrebbe servire una manovra',
     slowDown: 'Rallenta',
   },

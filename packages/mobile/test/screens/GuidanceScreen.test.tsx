@@ -94,7 +94,7 @@ it('clears the figures while rerouting', async () => {
   const { services } = await renderGuidance(activeTrip);
   services.routeSource.planRoutes.mockReturnValue(new Promise(() => {}));
 
-  await emitTraces(services, standAt('-60,0', 6));
+  await emitTraces(services, standAt('-60,100', 6));
 
   expect(screen.getByText('Finding roads that fit your van')).toBeOnTheScreen();
   expect(screen.queryByText('300 m')).toBeNull();
@@ -106,7 +106,7 @@ it('says how far away the old route is when a reroute fails', async () => {
     createFakeServices({ isOnline: false })
   );
 
-  await emitTraces(services, standAt('-60,0', 6));
+  await emitTraces(services, standAt('-60,100', 6));
 
   expect(screen.getByText('No connection. Trying again')).toBeOnTheScreen();
   expect(screen.getByText('Your route is 60 m away')).toBeOnTheScreen();

@@ -103,9 +103,9 @@ class _ExtractReader:
             self._extract.ways.append(Way(way.id, name, profile, nodes, node_tags))
 
     def _split_at_missing_nodes(self, way: OsmWay) -> list[FloatArray]:
-        (located,) = way.is_located.nonzero()
-        if len(located) == len(way.nodes):
+        if not way.has_missing_node:
             return [way.nodes]
+        located = np.flatnonzero(way.is_located)
         self._extract.incomplete_way_count += 1
         return np.split(way.nodes[located], np.flatnonzero(np.diff(located) > 1) + 1)
 

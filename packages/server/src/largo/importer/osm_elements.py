@@ -8,11 +8,12 @@ from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
+from numba import njit
 
 from largo.arrays import BoolArray, FloatArray
 
 _ESCAPED_CHARACTER = re.compile(r"%([0-9a-f]+)%")
-_NODE_LIST_TO_CSV = str.maketrans("xy", ",,", "n")
+_ZERO, _NINE, _MINUS, _DECIMAL_POINT, _COMMA = b"09-.,"
 
 
 class OsmNode(NamedTuple):
@@ -29,6 +30,7 @@ class OsmWay(NamedTuple):
     timestamp: str
     # Shape (n, 3): node id, longitude and latitude. A missing node has a NaN location.
     nodes: FloatArray
+    has_missing_node: bool
 
     @property
     def is_located(self) -> BoolArray:
@@ -38,7 +40,7 @@ class OsmWay(NamedTuple):
     @property
     def positions(self) -> FloatArray:
         """The longitude and latitude of each node that is in the file."""
-        return self.nodes[self.is_located, 1:]
+        return self.nodes[self.is_located, 1:] if self.has_missing_node else self.nodes[:, 1:]
 
 
 class OsmRelation(NamedTuple):
@@ -65,9 +67,9 @@ def parse_node(line: str) -> OsmNode | None:
 
 def parse_way(line: str) -> OsmWay:
     way_id, _, timestamp, tags, node_list = _split_fields(line)
-    numbers = node_list.translate(_NODE_LIST_TO_CSV).replace(",,", ",nan,nan")
-    nodes = np.fromstring(numbers, sep=",").reshape(-1, 3)
-    return OsmWay(int(way_id), _parse_tags(tags), timestamp, nodes)
+    nodes = np.empty((node_list.count("n"), 3))
+    _parse_node_list(node_list.encode(), nodes)
+    return OsmWay(int(way_id), _parse_tags(tags), timestamp, nodes, "xy" in node_list)
 
 
 def parse_relation(line: str) -> OsmRelation:
@@ -77,6 +79,29 @@ def parse_relation(line: str) -> OsmRelation:
 
 def _split_fields(line: str) -> list[str]:
     return [field[1:] for field in line.rstrip("\n").split(" ")]
+
+
+@njit(cache=True)
+def _parse_node_list(text: bytes, nodes: FloatArray) -> None:
+    """Fill nodes with the number after each letter of text, or NaN where there is none.
+
+    The digits and the divisor are exact as floats, so their quotient equals float() of the text.
+    """
+    values = nodes.reshape(-1)
+    index, digits, divisor = -1, 0, 1
+    is_fraction = False
+    for character in text:
+        if _ZERO <= character <= _NINE:
+            digits = 10 * digits + character - _ZERO
+            divisor *= 10 if is_fraction else 1
+            values[index] = digits / divisor
+        elif character == _DECIMAL_POINT:
+            is_fraction = True
+        elif character == _MINUS:
+            divisor = -1
+        elif character != _COMMA:
+            index, digits, divisor, is_fraction = index + 1, 0, 1, False
+            values[index] = np.nan
 
 
 def _parse_tags(text: str) -> dict[str, str]:

@@ -6,6 +6,7 @@ import numpy as np
 
 from largo.arrays import BoolArray, FloatArray, IntArray
 from largo.importer.footprints import FootprintIndex
+from largo.importer.polylines import Polylines
 from largo.importer.ray_casting import SAMPLE_SPACING_M, measure_gaps
 from largo.importer.segment_graph import SegmentGraph
 
@@ -39,13 +40,8 @@ def measure_clearances(graph: SegmentGraph, footprints: FootprintIndex) -> Clear
     for step in range(1, round((END_LENGTH_M - SUSTAINED_LENGTH_M) / SAMPLE_SPACING_M)):
         start_width_m = np.minimum(start_width_m, forward_m[np.minimum(first + step, last)])
         end_width_m = np.minimum(end_width_m, backward_m[np.maximum(last - step, first)])
-    pinch_width_m = np.minimum.reduceat(gaps_m, first)
-    # Perpendicular rays miss two corners that face each other diagonally.
-    for batch in graph.lines.split_into_batches(measured):
-        crossed_m = footprints.measure_crossed_gaps(
-            graph.lines.build_geometries(batch), MAX_PINCH_M
-        )
-        pinch_width_m[batch] = np.minimum(pinch_width_m[batch], crossed_m)
+    crossed_gaps_m = _measure_crossed_gaps(graph.lines, measured, footprints)
+    pinch_width_m = np.minimum(np.minimum.reduceat(gaps_m, first), crossed_gaps_m)
     return Clearances(
         clearance_m=_round_widths(np.minimum.reduceat(np.minimum(forward_m, backward_m), first)),
         pinch_width_m=_round_widths(pinch_width_m),
@@ -56,15 +52,34 @@ def measure_clearances(graph: SegmentGraph, footprints: FootprintIndex) -> Clear
     )
 
 
+def _measure_crossed_gaps(
+    lines: Polylines, selected: IntArray, footprints: FootprintIndex
+) -> FloatArray:
+    """Perpendicular rays miss two corners that face each other diagonally."""
+
+    def measure_batch(batch: IntArray) -> FloatArray:
+        return footprints.measure_crossed_gaps(lines.build_geometries(batch), MAX_PINCH_M)
+
+    gaps_m = np.full(len(lines.lengths_m), np.inf, dtype=np.float32)
+    for batch, batch_gaps_m in lines.map_batches(measure_batch, selected):
+        gaps_m[batch] = batch_gaps_m
+    return gaps_m
+
+
 def _find_width_evidence(
     graph: SegmentGraph, footprints: FootprintIndex, pinch_width_m: FloatArray
 ) -> BoolArray:
     """Where buildings are mapped nearby, the absence of close walls is evidence too."""
+
+    def check_batch(batch: IntArray) -> BoolArray:
+        lines = graph.lines.build_geometries(batch)
+        return footprints.has_footprint_within(lines, EVIDENCE_DISTANCE_M)
+
     has_evidence: BoolArray = graph.get_column("has_width_evidence", bool)
     has_evidence |= np.isfinite(pinch_width_m)
-    for batch in graph.lines.split_into_batches(np.flatnonzero(graph.is_drivable & ~has_evidence)):
-        lines = graph.lines.build_geometries(batch)
-        has_evidence[batch] = footprints.has_footprint_within(lines, EVIDENCE_DISTANCE_M)
+    unchecked = np.flatnonzero(graph.is_drivable & ~has_evidence)
+    for batch, has_footprint in graph.lines.map_batches(check_batch, unchecked):
+        has_evidence[batch] = has_footprint
     return has_evidence
 
 

@@ -1,7 +1,9 @@
 """Many polylines in one array, with vectorised measurement along them."""
 
+from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from functools import cached_property
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 
 import numpy as np
 import shapely
@@ -14,6 +16,9 @@ _GAP_BETWEEN_LINES_M = 1.0
 # Bounds the memory for the geometries and walls of one batch.
 _BATCH_SIZE = 5_000
 _BATCH_CELL_SIZE_M = 1_000.0
+_THREAD_COUNT = 3
+
+Result = TypeVar("Result")
 
 
 def split_into_batches(indices: IntArray, points: FloatArray) -> list[IntArray]:
@@ -83,8 +88,13 @@ class Polylines:
         indices, vertices = expand_ranges(self.offsets[lines], self.offsets[lines + 1])
         return np.asarray(shapely.linestrings(self.points[vertices], indices=indices))
 
-    def split_into_batches(self, lines: IntArray) -> list[IntArray]:
-        return split_into_batches(lines, self.points[self.offsets[:-1]])
+    def map_batches(
+        self, compute: Callable[[IntArray], Result], lines: IntArray
+    ) -> Iterator[tuple[IntArray, Result]]:
+        """Yield each batch of lines with its result. compute runs in several threads at once."""
+        batches = split_into_batches(lines, self.points[self.offsets[:-1]])
+        with ThreadPoolExecutor(_THREAD_COUNT) as executor:
+            yield from zip(batches, executor.map(compute, batches), strict=True)
 
     def find_in_box(self, west: float, south: float, east: float, north: float) -> IntArray:
         """Return the lines whose bounding box intersects the box."""

@@ -1,7 +1,8 @@
 """Measures the gap between footprints along roads, with rays perpendicular to the centreline."""
 
 import math
-from collections.abc import Iterator
+from functools import partial
+from typing import NamedTuple
 
 import numpy as np
 from numba import njit
@@ -15,6 +16,14 @@ RAY_LENGTH_M = 8.0
 SAMPLE_SPACING_M = 0.5
 
 
+class _NearbyWalls(NamedTuple):
+    """Line `i` of a batch has the walls at rows[offsets[i] : offsets[i + 1]]."""
+
+    walls: FloatArray
+    rows: IntArray
+    offsets: IntArray
+
+
 def measure_gaps(
     lines: Polylines, selected: IntArray, footprints: FootprintIndex
 ) -> tuple[FloatArray, IntArray]:
@@ -24,34 +33,59 @@ def measure_gaps(
     that is not selected, or has no finite gap, has a single infinite sample.
     """
     profiles = [np.full(1, np.inf, dtype=np.float32)] * len(lines.lengths_m)
-    for line, walls in _iterate_nearby_walls(lines, selected, footprints):
-        points = lines.points[lines.offsets[line] : lines.offsets[line + 1]]
-        length_m = float(lines.lengths_m[line])
-        sample_count = max(round(length_m / SAMPLE_SPACING_M), 1)
-        rays_m = np.full((2, sample_count), np.inf, dtype=np.float32)
-        winding_numbers = np.zeros(sample_count, dtype=np.int32)
-        _cast_rays(points, walls, length_m / sample_count, rays_m, winding_numbers)
-        gaps_m = np.where(winding_numbers == 0, rays_m[0] + rays_m[1], np.inf)
-        if gaps_m.min() < np.inf:
-            profiles[line] = gaps_m
+    measure_batch = partial(_measure_batch, lines, footprints)
+    for batch, (gaps_m, offsets) in lines.map_batches(measure_batch, selected):
+        for row in np.flatnonzero(np.minimum.reduceat(gaps_m, offsets[:-1]) < np.inf).tolist():
+            profiles[batch[row]] = gaps_m[offsets[row] : offsets[row + 1]].copy()
     return np.concatenate(profiles), np.cumsum([0, *map(len, profiles)])
 
 
-def _iterate_nearby_walls(
-    lines: Polylines, selected: IntArray, footprints: FootprintIndex
-) -> Iterator[tuple[int, FloatArray]]:
-    """Yield each selected line that has footprints within reach, with all their walls."""
+def _measure_batch(
+    lines: Polylines, footprints: FootprintIndex, batch: IntArray
+) -> tuple[FloatArray, IntArray]:
+    """Return the gaps along the lines of batch, and the offsets of those lines."""
+    lengths_m = lines.lengths_m[batch]
+    sample_counts = np.rint(lengths_m / SAMPLE_SPACING_M).astype(np.int64).clip(min=1)
+    offsets = np.append(0, sample_counts.cumsum())
+    point_ranges = np.column_stack([lines.offsets[batch], lines.offsets[batch + 1]])
+    nearby = _find_nearby_walls(lines, footprints, batch)
+    return _compute_gaps(lines.points, point_ranges, lengths_m, offsets, nearby), offsets
+
+
+def _find_nearby_walls(
+    lines: Polylines, footprints: FootprintIndex, batch: IntArray
+) -> _NearbyWalls:
+    """Return every wall of the footprints within reach of each line of batch."""
     minima, maxima = lines.boxes
-    for batch in lines.split_into_batches(selected):
-        boxes, nearby = footprints.find_in_boxes(
-            minima[batch] - RAY_LENGTH_M, maxima[batch] + RAY_LENGTH_M
-        )
-        distinct, pair_footprint = np.unique(nearby, return_inverse=True)
-        walls, wall_offsets = footprints.get_walls(distinct)
-        pairs, rows = expand_ranges(wall_offsets[pair_footprint], wall_offsets[pair_footprint + 1])
-        row_offsets = compute_offsets(boxes[pairs], len(batch))
-        for box in np.unique(boxes).tolist():
-            yield batch[box], walls.take(rows[row_offsets[box] : row_offsets[box + 1]], axis=0)
+    boxes, nearby = footprints.find_in_boxes(
+        minima[batch] - RAY_LENGTH_M, maxima[batch] + RAY_LENGTH_M
+    )
+    distinct, pair_footprint = np.unique(nearby, return_inverse=True)
+    walls, wall_offsets = footprints.get_walls(distinct)
+    pairs, rows = expand_ranges(wall_offsets[pair_footprint], wall_offsets[pair_footprint + 1])
+    return _NearbyWalls(walls, rows, compute_offsets(boxes[pairs], len(batch)))
+
+
+@njit(nogil=True, cache=True)
+def _compute_gaps(
+    points: FloatArray,
+    point_ranges: IntArray,
+    lengths_m: FloatArray,
+    sample_offsets: IntArray,
+    nearby: _NearbyWalls,
+) -> FloatArray:
+    gaps_m = np.full(sample_offsets[-1], np.inf, dtype=np.float32)
+    for line in range(len(lengths_m)):
+        line_points = points[point_ranges[line, 0] : point_ranges[line, 1]]
+        walls = nearby.walls[nearby.rows[nearby.offsets[line] : nearby.offsets[line + 1]]]
+        sample_count = sample_offsets[line + 1] - sample_offsets[line]
+        rays_m = np.full((2, sample_count), np.inf, dtype=np.float32)
+        winding_numbers = np.zeros(sample_count, dtype=np.int32)
+        _cast_rays(line_points, walls, lengths_m[line] / sample_count, rays_m, winding_numbers)
+        for sample in range(sample_count):
+            if winding_numbers[sample] == 0:
+                gaps_m[sample_offsets[line] + sample] = rays_m[0, sample] + rays_m[1, sample]
+    return gaps_m
 
 
 @njit(nogil=True, cache=True)

@@ -54,6 +54,7 @@ def test_limit_that_the_vehicle_meets_is_passed():
     ("tags", "expected_kind", "expected_basis"),
     [
         ({"maxheight": "basso"}, "height", "unreadable"),
+        ({"maxaxleload": "1"}, "weight", "unreadable"),
         ({"maxlength": "6"}, "length", "legal"),
         ({"tunnel": "building_passage"}, "height", "assumed"),
         ({"width": "2.4"}, "width", "mapped"),

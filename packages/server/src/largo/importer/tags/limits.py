@@ -15,6 +15,7 @@ LIMIT_KINDS = {
     "maxheight": RestrictionKind.HEIGHT,
     "maxweight": RestrictionKind.WEIGHT,
     "maxweightrating": RestrictionKind.WEIGHT,
+    "maxaxleload": RestrictionKind.WEIGHT,
     "maxlength": RestrictionKind.LENGTH,
 }
 # A value in such a range lacks its unit, as in maxwidth=250 and maxweight=3500.
@@ -93,6 +94,9 @@ def _parse_limit_tag(tags: Tags, key: str, direction: Direction) -> Iterator[Res
     for value, condition in parse_conditional(tags[key]):
         if value.lower() not in _UNLIMITED_VALUES | _UNSIGNED_VALUES:
             rule = parse_limit(LIMIT_KINDS[base_key], basis, value)
+            if base_key == "maxaxleload":
+                # A vehicle has no axle load to compare, so the driver has to check the sign.
+                rule = RestrictionRule(rule.kind, RestrictionBasis.UNREADABLE, raw_value=value)
             yield replace(rule, condition=condition or None, exempts_destination=is_exempt)
 
 

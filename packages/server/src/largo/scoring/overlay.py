@@ -37,7 +37,9 @@ def build_overlay(context: ScoringContext, request: RoadsRequest) -> RoadsRespon
     strokes = [
         _BandStroke(BAND_WEIGHTS[band] * stroke.length_m, band, stroke.edges)
         for band, in_band in _classify_segments(context, request, segments).items()
-        for stroke in merge_segments(graph, segments[in_band], may_retrace=band in SOLID_BANDS)
+        for stroke in merge_segments(
+            graph, segments[in_band], may_retrace=band in SOLID_BANDS, max_count=MAX_POLYLINE_COUNT
+        )
     ]
     strokes = nlargest(MAX_POLYLINE_COUNT, strokes, key=lambda stroke: stroke.importance)
 

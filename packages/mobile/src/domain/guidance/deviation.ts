@@ -37,12 +37,17 @@ export function getToleranceM(
 export function isLeavingCarPark(
   { line }: GuidanceRoute,
   alongM: number,
+  previousFix: LocationFix,
   fix: LocationFix
 ): boolean {
+  const startDistanceM = getDistanceM(line.points[0], toLngLat(fix));
+  const movedM = getDistanceM(toLngLat(previousFix), toLngLat(fix));
+  const errorM = ACCURACY_TOLERANCE_FACTOR * fix.accuracyM;
+  const elapsedS = (fix.timestampMs - previousFix.timestampMs) / 1000;
+  const speedMps = Math.max(fix.speedMps ?? 0, (movedM - errorM) / elapsedS);
   return (
-    alongM <= DEPARTURE_RADIUS_M &&
-    getDistanceM(line.points[0], toLngLat(fix)) <= DEPARTURE_RADIUS_M &&
-    (fix.speedMps ?? 0) <= CAR_PARK_SPEED_MPS
+    Math.max(alongM, startDistanceM) <= DEPARTURE_RADIUS_M &&
+    speedMps <= CAR_PARK_SPEED_MPS
   );
 }
 

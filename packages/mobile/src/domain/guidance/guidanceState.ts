@@ -66,7 +66,13 @@ export function updateGuidance(
   }
   const { route, isReroute } = previous;
   const course = updateCourse(previous.course, fix);
-  const input = { route, isReroute, fix, courseDeg: course.headingDeg };
+  const input = {
+    route,
+    isReroute,
+    fix,
+    previousFix: previous.fix ?? fix,
+    courseDeg: course.headingDeg,
+  };
   const tracking = updateTracking(previous.tracking, input);
   const state = { ...previous, fix, course, tracking };
   if (detectArrival(route, tracking, fix)) {

@@ -11,7 +11,7 @@ export function getJoinHint({
   route,
   fix,
   courseDeg,
-}: Omit<TrackingInput, 'isReroute'>): JoinHint {
+}: Pick<TrackingInput, 'route' | 'fix' | 'courseDeg'>): JoinHint {
   const nearest = projectOntoLine(route.line, toLngLat(fix));
   const isFacingBack =
     nearest.lateralM <= ENTRY_DISTANCE_M &&

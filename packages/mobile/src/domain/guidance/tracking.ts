@@ -46,6 +46,7 @@ export interface TrackingInput {
   /** A reroute starts on the road, never in a car park. */
   isReroute: boolean;
   fix: LocationFix;
+  previousFix: LocationFix;
   courseDeg: number | null;
 }
 
@@ -126,8 +127,12 @@ function updateOnRoute(
   if (progress !== 'unmatched') {
     return { status: 'onRoute', progress, deviation: null };
   }
-  if (!input.isReroute && isLeavingCarPark(route, alongM, fix)) {
-    return { ...tracking, deviation: null };
+  const mayBeInCarPark = !input.isReroute && tracking.deviation === null;
+  if (
+    mayBeInCarPark &&
+    isLeavingCarPark(route, alongM, input.previousFix, fix)
+  ) {
+    return tracking;
   }
   const deviated = recordDeviation(tracking, fix);
   if (deviated.status !== 'offRoute') {

@@ -189,6 +189,12 @@ describe('from a parking space beside the route', () => {
     expect(replayDrive(straight, parked, away).wasOffRoute).toBe(true);
   });
 
+  it('is off route after moving 60 m at once', () => {
+    const away = standAt('60,0', 6);
+
+    expect(replayDrive(straight, parked, away).wasOffRoute).toBe(true);
+  });
+
   it('is off route at street speed', () => {
     const away = driveAlong('10,0 99,0', { speedMps: 8 });
 

@@ -83,7 +83,7 @@ scene('three routes', async ({ app, page, t, capture, suggestions }) => {
 });
 
 scene('low confidence', async ({ app, t, capture }) => {
-  await app.launch({ vehicle: FAMILY_VAN });
+  await app.launch({ vehicle: 'bmwX7' });
   await planTrip(app, UNCOVERED_DESTINATION);
   await capture('comparison-low-confidence');
   await openExplanation(app, 'comfort');

@@ -96,7 +96,7 @@ function EndpointRow({
   const isOrigin = name === 'origin';
   const isInline = useIsShortWindow();
   const town = isInline || endpoint === CURRENT_LOCATION ? null : endpoint.town;
-  const isAbridged = isInline && isOrigin && endpoint === CURRENT_LOCATION;
+  const isAbridged = isInline && endpoint === CURRENT_LOCATION;
   return (
     <Touchable
       aria-label={description}

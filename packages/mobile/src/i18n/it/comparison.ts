@@ -81,13 +81,13 @@ export const comparison: Translation<typeof english> = {
     cached:
       '<b>È una stima.</b> Percorso salvato: offline ogni strada conta come sconosciuta.',
     unscored:
-      '<b>È una stima.</b> Il server non risponde e ogni strada conta come sconosciuta. Tocca per riprovare.',
+      '<b>È una stima.</b> Senza server ogni strada è sconosciuta. Tocca per riprovare.',
     marginal_road:
       '<b>Passi a stento.</b> Vai piano e controlla i punti più stretti prima di imboccarli.',
     leaves_closed_zone:
       '<b>Sei in una zona ad accesso limitato.</b> Il percorso ne esce per la via più breve.',
     blocked_road:
-      '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei non è percorribile con {{vehicle}}.',
+      '<b>Si parte a {{distance}} da qui.</b> Questa strada è chiusa per {{vehicle}}.',
     disconnected_road:
       '<b>Si parte a {{distance}} da qui.</b> La strada in cui sei non ha uscite per {{vehicle}}.',
     off_road:
@@ -96,7 +96,7 @@ export const comparison: Translation<typeof english> = {
   },
   walk: {
     title: 'Con {{vehicle}} non arrivi fin lì.',
-    carPark: 'Sosta presso <b>{{name}}</b>, poi {{distance}} a piedi.',
+    carPark: '<b>{{name}}</b>, poi {{distance}} a piedi.',
     road: 'Fermati in <b>{{name}}</b>, poi {{distance}} a piedi.',
     unnamed: {
       carPark: 'Usa il <b>parcheggio</b> vicino, poi {{distance}} a piedi.',

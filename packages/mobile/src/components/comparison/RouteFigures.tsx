@@ -6,6 +6,7 @@ import type { RouteScore } from '../../domain/apiTypes';
 import { roundToMinutes } from '../../domain/duration';
 import { getExtraMin } from '../../domain/routes/routeComparison';
 import type { RouteOption } from '../../domain/routes/routeSelection';
+import { getWidthWarning } from '../../domain/routes/widthWarning';
 import { getScoreBand } from '../../domain/scoreBand';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
@@ -33,6 +34,7 @@ export function RouteFigures({
   const { t } = useTranslation('comparison');
   const { formatDistance, formatDuration } = useFormatters();
   const { candidate, score } = option.route;
+  const widthWarning = getWidthWarning(option.route);
   const hasHours = options.some(
     ({ route }) => roundToMinutes(route.candidate.durationS) > 60
   );
@@ -55,8 +57,12 @@ export function RouteFigures({
           {t('card.assumed', { length: formatDistance(score.unknownLengthM) })}
         </CardText>
       )}
-      {candidate.warnings.includes('marginal_road') && (
-        <Badge tone="tight" label={t('card.marginal')} style={styles.warning} />
+      {widthWarning && (
+        <Badge
+          tone="tight"
+          label={t(`card.${widthWarning}`)}
+          style={styles.warning}
+        />
       )}
     </>
   );

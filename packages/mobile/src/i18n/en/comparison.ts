@@ -25,6 +25,7 @@ export const comparison = {
     tight: '<b>{{length}}</b> tight',
     assumed: '{{length}} assumed: no\u00a0data',
     marginal: 'Barely fits',
+    likelyNarrow: 'Likely narrow',
     why: 'Why this route?',
     whyLabel: 'Why this route? {{kind}}',
     start: 'Start',

@@ -28,6 +28,7 @@ export const comparison: Translation<typeof english> = {
     tight: '<b>{{length}}</b> stretti',
     assumed: '{{length}} presunti: senza\u00a0dati',
     marginal: 'Passi a stento',
+    likelyNarrow: 'Forse stretto',
     why: 'Perché questo?',
     whyLabel: 'Perché questo? {{kind}}',
     start: 'Avvia',

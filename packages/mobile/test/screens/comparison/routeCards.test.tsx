@@ -1,7 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { toPosition } from '../../../src/domain/geo';
-import { buildPoint, buildRestriction } from '../../support/builders';
+import {
+  buildPoint,
+  buildScoredSegment,
+  buildRestriction,
+} from '../../support/builders';
 import {
   COMFORT_ROUTE,
   createPlanningServices,
@@ -122,6 +126,21 @@ describe('notices', () => {
 
     expect(getCard('Fastest').getByText('Barely fits')).toBeOnTheScreen();
     expect(getCard('Comfort').queryByText('Barely fits')).toBeNull();
+  });
+
+  it('warns of a road that is narrow by its estimated width', async () => {
+    const lane = buildScoredSegment({
+      reasons: ['narrow'],
+      widthSource: 'estimated',
+    });
+
+    await openComparisonOf([
+      buildScoredRoute({ segments: [lane] }),
+      COMFORT_ROUTE,
+    ]);
+
+    expect(getCard('Fastest').getByText('Likely narrow')).toBeOnTheScreen();
+    expect(getCard('Comfort').queryByText('Likely narrow')).toBeNull();
   });
 
   it('warns of a start inside a closed zone', async () => {

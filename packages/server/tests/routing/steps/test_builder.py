@@ -55,5 +55,5 @@ def test_instructions_are_worded_in_italian():
         "Procedi verso nord su Via Roma",
         "Svolta a destra su Via Etna",
         "Svolta a sinistra su Via Noto",
-        "Arriverai a destinazione",
+        "Arriverai a fine percorso",
     ]

@@ -76,7 +76,7 @@ PHRASES: dict[Language, Phrases] = {
             Maneuver.RAMP_RIGHT: "Prendi lo svincolo a destra",
             Maneuver.MERGE: "Immettiti",
             Maneuver.ROUNDABOUT: "Entra nella rotonda",
-            Maneuver.ARRIVE: "Arriverai a destinazione",
+            Maneuver.ARRIVE: "Arriverai a fine percorso",
         },
         compass_points=(
             "nord",
